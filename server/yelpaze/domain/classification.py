@@ -1,13 +1,27 @@
 """A story's category, from its articles' RSS feeds, URL sections and words."""
 
-from collections import defaultdict
+import re
+from collections import Counter
 from collections.abc import Sequence
+from functools import lru_cache
 from urllib.parse import unquote, urlsplit
 
 from yelpaze.domain.articles import StoryArticle
 from yelpaze.domain.categories import Category
+from yelpaze.domain.known_names import FOREIGN_PLACES, PROVINCES
 from yelpaze.domain.turkish import create_slug
-from yelpaze.domain.vocabulary import PhraseMatcher, load_vocabulary
+from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, PhraseMatcher, load_vocabulary
+
+SECTION_WEIGHT = 12
+DOMESTIC_SECTION_WEIGHT = 4
+KEYWORD_WEIGHT = 3
+FOREIGN_PLACE_WEIGHT = 2
+WEAK_KEYWORD_WEIGHT = 1
+
+# A foreign official's title is preceded by the country's name, so it does not start the text.
+TURKISH_OFFICIAL_PATTERN = re.compile(
+    r"(Cumhurbaşkanı|Bakan|(Dışişleri|Mill[iî] Savunma) Bakanı|(TBMM|İletişim) Başkanı) "
+)
 
 
 def _load_categories(vocabulary_name: str) -> dict[str, Category]:
@@ -15,19 +29,62 @@ def _load_categories(vocabulary_name: str) -> dict[str, Category]:
     return {entry: Category(key) for key, entries in vocabulary.items() for entry in entries}
 
 
+def _load_keywords() -> dict[str, tuple[Category, int]]:
+    weighted_categories = [
+        (dict.fromkeys(PROVINCES, Category.AGENDA), WEAK_KEYWORD_WEIGHT),
+        (dict.fromkeys(FOREIGN_PLACES, Category.WORLD), FOREIGN_PLACE_WEIGHT),
+        (_load_categories("category_weak_keywords"), WEAK_KEYWORD_WEIGHT),
+        (_load_categories("category_keywords"), KEYWORD_WEIGHT),
+    ]
+    return {
+        keyword: (category, weight)
+        for categories, weight in weighted_categories
+        for keyword, category in categories.items()
+    }
+
+
 CATEGORY_BY_SECTION = _load_categories("category_sections")
-CATEGORY_BY_KEYWORD = _load_categories("category_keywords")
-KEYWORD_MATCHER = PhraseMatcher(CATEGORY_BY_KEYWORD)
+KEYWORDS = _load_keywords()
+KEYWORD_MATCHER = PhraseMatcher(KEYWORDS)
 
 
 def classify_story(articles: Sequence[StoryArticle]) -> Category:
     """Return the category with the most evidence in `articles`, or agenda if there is none."""
-    scores: defaultdict[Category, int] = defaultdict(int)
+    scores: Counter[Category] = Counter()
     for article in articles:
-        directory = unquote(urlsplit(article.url).path).rstrip("/").rpartition("/")[0]
-        sections = map(CATEGORY_BY_SECTION.get, create_slug(directory).split("-"))
-        for category in filter(None, {*sections, article.rss_category}):
-            scores[category] += 1 if category is Category.AGENDA else 5
-        for keyword in KEYWORD_MATCHER.find_phrases(f"{article.title} {article.summary or ''}"):
-            scores[CATEGORY_BY_KEYWORD[keyword]] += 2
+        for category, weight in _list_section_evidence(article) + _list_text_evidence(article):
+            scores[category] += weight
     return max(Category, key=lambda category: scores[category])
+
+
+def _list_section_evidence(article: StoryArticle) -> list[tuple[Category, int]]:
+    directory = urlsplit(article.url).path.rstrip("/").rpartition("/")[0]
+    evidence = []
+    for category in {*_find_section_categories(directory), article.rss_category}:
+        if category is Category.AGENDA:
+            # Outlets file politics under their general domestic section.
+            evidence.append((Category.AGENDA, DOMESTIC_SECTION_WEIGHT))
+            evidence.append((Category.POLITICS, DOMESTIC_SECTION_WEIGHT))
+        elif category is not None:
+            evidence.append((category, SECTION_WEIGHT))
+    return evidence
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def _find_section_categories(directory: str) -> frozenset[Category]:
+    words = create_slug(unquote(directory)).split("-")
+    return frozenset(CATEGORY_BY_SECTION[word] for word in words if word in CATEGORY_BY_SECTION)
+
+
+def _list_text_evidence(article: StoryArticle) -> list[tuple[Category, int]]:
+    """A keyword counts once for the article, and once more if it is in the title."""
+    title_keywords = set(KEYWORD_MATCHER.find_phrases(article.title))
+    keywords = title_keywords.union(KEYWORD_MATCHER.find_phrases(article.summary or ""))
+    evidence = [KEYWORDS[keyword] for keyword in (*title_keywords, *keywords)]
+    if not any(map(TURKISH_OFFICIAL_PATTERN.match, (article.title, article.summary or ""))):
+        return evidence
+    # What a Turkish official says or does about another country is politics.
+    return [
+        (Category.POLITICS if category is Category.WORLD else category, weight)
+        for category, weight in evidence
+    ]

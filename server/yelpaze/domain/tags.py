@@ -1,17 +1,29 @@
 """A story's tags: the names and topics that at least two of its sources use."""
 
-import re
-from collections import Counter
-from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from collections import defaultdict
+from collections.abc import Collection, Iterator, Sequence
+from dataclasses import dataclass, field
+from functools import lru_cache
+from uuid import UUID
 
 from yelpaze.domain.articles import StoryArticle
+from yelpaze.domain.name_segments import NAME_WORDS
+from yelpaze.domain.names import Name, NameKind, find_names
 from yelpaze.domain.turkish import create_slug
+from yelpaze.domain.vocabulary import WORD_CACHE_SIZE, PhraseMatcher, load_vocabulary
 
 MAX_TAG_COUNT = 6
 MAX_SLUG_LENGTH = 80
 MIN_SOURCE_COUNT = 2
-NAME_PATTERN = re.compile(r"[A-ZÇĞİÖŞÜ][a-zçğıöşü]+(?: [A-ZÇĞİÖŞÜ][a-zçğıöşü]+)+")
+# In a widely covered story, a subject that only a few sources mention is incidental.
+MIN_SOURCE_SHARE = 0.35
+
+TOPIC_BY_PHRASE = {
+    phrase: label for label, phrases in load_vocabulary("topics").items() for phrase in phrases
+}
+TOPIC_MATCHER = PhraseMatcher(TOPIC_BY_PHRASE)
+
+_create_cached_slug = lru_cache(maxsize=WORD_CACHE_SIZE)(create_slug)
 
 
 @dataclass(frozen=True, slots=True)
@@ -20,22 +32,87 @@ class TagName:
     label: str
 
 
+@dataclass(slots=True)
+class _Candidate:
+    labels: set[str] = field(default_factory=set)
+    source_ids: set[UUID] = field(default_factory=set)
+    title_source_ids: set[UUID] = field(default_factory=set)
+    is_person_or_entity: bool = False
+
+
 def extract_tags(articles: Sequence[StoryArticle], source_names: Collection[str]) -> list[TagName]:
     """Return at most MAX_TAG_COUNT tags, most telling first, none of them in `source_names`."""
-    excluded_slugs = {"son-dakika", *map(create_slug, source_names)}
-    mentions = {
-        (label, article.source_id)
-        for article in articles
-        for label in NAME_PATTERN.findall(f"{article.title}. {article.summary or ''}")
+    source_count = len({article.source_id for article in articles})
+    if source_count < MIN_SOURCE_COUNT:
+        return []
+
+    min_source_count = max(MIN_SOURCE_COUNT, MIN_SOURCE_SHARE * source_count)
+    excluded_slugs = _create_excluded_slugs(frozenset(source_names))
+    scores = {
+        # Lowercase letters sort last, so max prefers "Botaş" to "BOTAŞ".
+        TagName(slug, max(candidate.labels)): (
+            len(candidate.source_ids) + len(candidate.title_source_ids)
+        )
+        for slug, candidate in _collect_candidates(articles).items()
+        if len(candidate.source_ids) >= min_source_count
+        # Sources copy one agency summary, so its topics and phrases need a title's support.
+        and (candidate.is_person_or_entity or candidate.title_source_ids)
+        and slug not in excluded_slugs
+        and len(slug) <= MAX_SLUG_LENGTH
     }
-    source_counts = Counter(sorted(label for label, _ in mentions))
-    labels = {
-        create_slug(label): label
-        for label, source_count in source_counts.most_common()
-        if source_count >= MIN_SOURCE_COUNT
-    }
-    return [
-        TagName(slug, label)
-        for slug, label in labels.items()
-        if slug not in excluded_slugs and len(slug) <= MAX_SLUG_LENGTH
-    ][:MAX_TAG_COUNT]
+    return sorted(scores, key=lambda tag: (-scores[tag], tag.slug))[:MAX_TAG_COUNT]
+
+
+@lru_cache(maxsize=1)
+def _create_excluded_slugs(source_names: frozenset[str]) -> frozenset[str]:
+    return frozenset(map(_create_cached_slug, source_names | NAME_WORDS["excluded_names"]))
+
+
+def _collect_candidates(articles: Sequence[StoryArticle]) -> dict[str, _Candidate]:
+    """Group the subjects that `articles` mention by slug."""
+    full_names = _map_short_names(articles)
+    candidates: defaultdict[str, _Candidate] = defaultdict(_Candidate)
+    for article in articles:
+        for text, is_title in ((article.title, True), (article.summary or "", False)):
+            for subject in _find_subjects(text, full_names):
+                candidate = candidates[_create_cached_slug(subject.label)]
+                candidate.labels.add(subject.label)
+                candidate.source_ids.add(article.source_id)
+                candidate.is_person_or_entity |= subject.kind in (NameKind.PERSON, NameKind.ENTITY)
+                if is_title:
+                    candidate.title_source_ids.add(article.source_id)
+    return candidates
+
+
+def _find_subjects(text: str, full_names: dict[str, str]) -> Iterator[Name]:
+    """Yield the topics and names in `text`. A surname is yielded only as its full name."""
+    for phrase in TOPIC_MATCHER.find_phrases(text):
+        yield Name(TOPIC_BY_PHRASE[phrase], NameKind.UNCLASSIFIED)
+    for name in find_names(text):
+        if name.label in full_names:
+            yield Name(full_names[name.label], name.kind)
+        elif name.kind is not NameKind.SINGLE_WORD:
+            yield name
+
+
+def _map_short_names(articles: Sequence[StoryArticle]) -> dict[str, str]:
+    """Map each ending of a full name, such as the surname, to the full name that most sources use.
+
+    A full name is one that follows a title, or that two sources write out.
+    """
+    source_ids: defaultdict[str, set[UUID]] = defaultdict(set)
+    labels = set()
+    for article in articles:
+        for name in find_names(article.title) | find_names(article.summary or ""):
+            if name.kind is not NameKind.ENTITY and " " in name.label:
+                source_ids[name.label].add(article.source_id)
+                if name.kind is NameKind.PERSON or len(source_ids[name.label]) >= MIN_SOURCE_COUNT:
+                    labels.add(name.label)
+
+    full_names: dict[str, str] = {}
+    for label in sorted(labels, key=lambda label: (-len(source_ids[label]), -len(label), label)):
+        words = label.split()
+        full_name = full_names.get(" ".join(words[-2:]), label)
+        for index in range(len(words)):
+            full_names.setdefault(" ".join(words[index:]), full_name)
+    return full_names

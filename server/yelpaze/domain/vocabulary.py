@@ -9,67 +9,86 @@ from importlib.resources import files
 from yelpaze.domain.turkish import lowercase_text
 
 WORD_CACHE_SIZE = 50_000
+TEXT_CACHE_SIZE = 4_096
+MIN_STEM_LENGTH = 3
 # Captures a word without the suffix that follows its apostrophe.
 WORD_PATTERN = re.compile(r"(\w+)(?:['’]\w+)?")
 NOUN_SUFFIX_PATTERN = re.compile(
-    r"(l[ae]r)?"  # plural
-    r"(s?[ıiuü])?"  # possessive
-    r"([ny]?[aeıiuü]|n?[dt][ae](n|ki)?|n?[ıiuü]n|y?l[ae]|n?c[ae])?"  # case
+    r"""
+    (l[ae]r)?                                                # plural
+    ((?<=[aeıioöuü])s[ıiuü] | (?<![aeıioöuü])[ıiuü])?        # possessive
+    ( (?<=[aeıioöuü])([ny][aeıiuü] | n[ıiuü]n | yl[ae] | nc[ae] | n?d[ae](n|ki)?)
+    | (?<![aeıioöuü])([aeıiuü] | [ıiuü]n | l[ae] | [dt][ae](n|ki)?)
+    )?                                                       # case, after a vowel or a consonant
+    """,
+    re.VERBOSE,
 )
+
+Words = tuple[str, ...]
 
 
 def load_vocabulary(name: str) -> dict[str, list[str]]:
     """Read vocabularies/`name`.toml, in which each value is a comma-separated list."""
-    document = files("yelpaze.domain").joinpath("vocabularies", f"{name}.toml").read_text("utf-8")
+    document = (files("yelpaze.domain") / "vocabularies" / f"{name}.toml").read_text("utf-8")
     return {
-        key: [" ".join(entry.split()) for entry in entries.split(",") if entry.strip()]
+        key: [entry.strip() for entry in entries.split(",")]
         for key, entries in tomllib.loads(document).items()
     }
 
 
-def split_words(text: str) -> list[str]:
-    """Return the lowercase words of `text`, without circumflexes or apostrophe suffixes."""
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def split_words(text: str) -> Words:
+    """Return the lowercase words of `text`, without circumflexes or apostrophe suffixes.
+
+    Other diacritics stay, because they distinguish words such as aşı and asi.
+    """
     plain_text = lowercase_text(text).replace("â", "a").replace("î", "i").replace("û", "u")
-    return WORD_PATTERN.findall(plain_text)
+    return tuple(WORD_PATTERN.findall(plain_text))
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
-def list_stems(word: str) -> tuple[str, ...]:
-    """Return each noun that `word` may be an inflection of, longest first."""
+def list_stems(word: str) -> Words:
+    """Return `word` and each noun that it may be an inflection of, longest first."""
     stems = [word]
-    for length in range(len(word) - 1, 2, -1):
+    for length in range(len(word) - 1, MIN_STEM_LENGTH - 1, -1):
         if NOUN_SUFFIX_PATTERN.fullmatch(word, length):
-            stems += [word[:length], re.sub("ğ$", "k", word[:length])]
-    return tuple(dict.fromkeys(stems))
+            stem = word[:length]
+            # A final k becomes ğ before a vowel: sağlık, sağlığı.
+            stems.append(f"{stem[:-1]}k" if stem.endswith("ğ") else stem)
+    return tuple(stems)
 
 
 class PhraseMatcher:
-    """Finds phrases whose last word may carry noun suffixes."""
+    """Finds phrases in any letter case. The last word of a phrase may carry noun suffixes."""
 
     def __init__(self, phrases: Iterable[str]) -> None:
-        self._phrases = {tuple(split_words(phrase)): phrase for phrase in phrases}
+        self._phrase_by_words = {split_words(phrase): phrase for phrase in phrases}
+        self._first_words = {words[0] for words in self._phrase_by_words}
         self._prefixes = {
-            words[:length] for words in self._phrases for length in range(1, len(words))
+            words[:length] for words in self._phrase_by_words for length in range(1, len(words))
         }
 
     def find_phrases(self, text: str) -> list[str]:
-        """Return the phrases in `text`, in order. Of overlapping ones, the longest is kept."""
+        """Return the phrases in `text`, in order, taking the longest one at each position."""
         words = split_words(text)
         phrases = []
-        index = 0
-        while index < len(words):
-            match = self._match_words(words, index)
-            if match:
-                phrases.append(self._phrases[match])
-            index += max(len(match), 1)
+        next_index = 0
+        for index, word in enumerate(words):
+            if index < next_index or self._first_words.isdisjoint(list_stems(word)):
+                continue
+            if match := self._match_prefix(words[index:]):
+                phrases.append(self._phrase_by_words[match])
+                next_index = index + len(match)
         return phrases
 
-    def _match_words(self, words: list[str], start_index: int) -> tuple[str, ...]:
-        match: tuple[str, ...] = ()
-        prefix: tuple[str, ...] = ()
-        for word in words[start_index:]:
-            candidates = ((*prefix, stem) for stem in list_stems(word))
-            match = next((key for key in candidates if key in self._phrases), match)
+    def _match_prefix(self, words: Words) -> Words:
+        match: Words = ()
+        prefix: Words = ()
+        for word in words:
+            for stem in list_stems(word):
+                if (*prefix, stem) in self._phrase_by_words:
+                    match = (*prefix, stem)
+                    break
             prefix = (*prefix, word)
             if prefix not in self._prefixes:
                 break

@@ -1,0 +1,65 @@
+"""Splits a sequence of capitalised words where one name ends and another may begin."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from enum import Enum, auto
+from functools import lru_cache
+
+from yelpaze.domain.vocabulary import WORD_CACHE_SIZE, list_stems, load_vocabulary, split_words
+
+NAME_WORDS = {key: frozenset(words) for key, words in load_vocabulary("name_words").items()}
+# A capitalised word after the apostrophe continues the name, as in O'Neill.
+APOSTROPHE_SUFFIX_PATTERN = re.compile(r"['’](?![A-Z][a-z]).*")
+
+
+class WordRole(Enum):
+    NAME = auto()
+    TITLE = auto()
+    HEAD_NOUN = auto()
+    GENERIC_HEAD_NOUN = auto()
+    STOP_WORD = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class Segment:
+    words: tuple[str, ...]
+    suffix: str
+    follows_title: bool
+    # The role of the word that ended the segment. A title or a stop word is not among `words`.
+    end_role: WordRole
+
+
+def split_sequence(sequence: str) -> Iterator[Segment]:
+    """Split `sequence` after each suffix, title, head noun and stop word."""
+    tokens = sequence.split()
+    words: list[str] = []
+    follows_title = False
+    for position, token in enumerate(tokens, start=1):
+        word, role = _parse_token(token)
+        is_leading_connector = word == "ve" and not words
+        if role not in (WordRole.TITLE, WordRole.STOP_WORD) and not is_leading_connector:
+            words.append(word)
+        if role is not WordRole.NAME or word != token or position == len(tokens):
+            if words:
+                yield Segment(tuple(words), token.removeprefix(word), follows_title, role)
+            words = []
+            follows_title = role is WordRole.TITLE
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def _parse_token(token: str) -> tuple[str, WordRole]:
+    """Return `token` without its suffix, and its role."""
+    word = APOSTROPHE_SUFFIX_PATTERN.sub("", token)
+    lowercase_word = "-".join(split_words(word))
+    if lowercase_word in NAME_WORDS["stop_words"]:
+        return word, WordRole.STOP_WORD
+    if lowercase_word in NAME_WORDS["titles"]:
+        return word, WordRole.TITLE
+    # The names of organisations also take suffixes without an apostrophe.
+    for stem in list_stems(lowercase_word):
+        if stem in NAME_WORDS["head_nouns"]:
+            return word[: len(stem)], WordRole.HEAD_NOUN
+        if stem in NAME_WORDS["generic_head_nouns"]:
+            return word, WordRole.GENERIC_HEAD_NOUN
+    return word, WordRole.NAME
