@@ -5,7 +5,7 @@ from datetime import datetime
 from email.utils import format_datetime
 from zoneinfo import ZoneInfo
 
-from flask import Blueprint, Response, abort, render_template, request
+from flask import Blueprint, Response, abort, render_template
 
 from sample_outlets.content import ARTICLES_BY_PATH, URL_PREFIX, SampleArticle, list_outlet_articles
 
@@ -49,16 +49,24 @@ def create_outlets_blueprint(site: SampleSite) -> Blueprint:
         rss = render_template("rss.xml", site=site, outlet=articles[0].outlet, articles=articles)
         return Response(rss, mimetype="application/rss+xml")
 
-    @blueprint.get("/<outlet_slug>/<section_slug>/<article_slug>")
-    def get_article_page(outlet_slug: str, section_slug: str, article_slug: str) -> str:
-        article = ARTICLES_BY_PATH.get(request.path) or abort(404)
-        other_articles = [other for other in list_outlet_articles(outlet_slug) if other != article]
+    @blueprint.get("/<path:article_path>")
+    def get_article_page(article_path: str) -> str:
+        article = ARTICLES_BY_PATH.get(f"{URL_PREFIX}/{article_path}") or abort(404)
         return render_template(
             "article.html",
             site=site,
             outlet=article.outlet,
             article=article,
-            other_articles=other_articles[:OTHER_ARTICLE_COUNT],
+            other_articles=_list_other_articles(article),
         )
 
     return blueprint
+
+
+def _list_other_articles(article: SampleArticle) -> list[SampleArticle]:
+    """Return the outlet's newest articles about other events, one for each event."""
+    articles_by_event_slug: dict[str, SampleArticle] = {}
+    for other_article in list_outlet_articles(article.outlet.slug):
+        articles_by_event_slug.setdefault(other_article.event.slug, other_article)
+    del articles_by_event_slug[article.event.slug]
+    return list(articles_by_event_slug.values())[:OTHER_ARTICLE_COUNT]
