@@ -1,0 +1,83 @@
+"""Reader profiles: settings and followed tags."""
+
+from dataclasses import dataclass
+from datetime import time
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.orm import Session
+
+from yelpaze.domain.categories import Category
+from yelpaze.errors import ErrorCode, YelpazeError
+from yelpaze.models import Profile, Role, Tag, ThemePreference
+from yelpaze.models.profile import MAX_FOLLOWED_TAG_COUNT
+
+
+@dataclass(frozen=True)
+class ProfileValues:
+    categories: list[Category]
+    theme: ThemePreference
+    notify_important: bool
+    quiet_start: time | None
+    quiet_end: time | None
+    time_zone: str
+    analytics_opt_out: bool
+    push_device_id: str | None
+
+
+def create_profile(db_session: Session, role: Role) -> Profile:
+    profile = Profile(role=role)
+    db_session.add(profile)
+    db_session.flush()
+    return profile
+
+
+def lock_profile(db_session: Session, profile_id: UUID) -> Profile:
+    """Serialise one reader's writes, and keep the profile from being deleted under them."""
+    profile = db_session.get(Profile, profile_id, with_for_update=True, populate_existing=True)
+    if profile is None:
+        raise YelpazeError(ErrorCode.UNAUTHORIZED, "The token's profile was deleted")
+    return profile
+
+
+def update_profile(db_session: Session, profile_id: UUID, values: ProfileValues) -> Profile:
+    if values.push_device_id is not None:
+        _release_device_id(db_session, values.push_device_id, profile_id)
+    profile = lock_profile(db_session, profile_id)
+    db_session.execute(update(Profile).where(Profile.id == profile_id).values(vars(values)))
+    return profile
+
+
+def delete_profile(db_session: Session, profile: Profile) -> None:
+    """Delete a reader's profile and, by cascade, its saves and view events."""
+    if profile.role is Role.EDITOR:
+        raise YelpazeError(ErrorCode.FORBIDDEN, "An editor's profile cannot be deleted")
+    db_session.execute(delete(Profile).where(Profile.id == profile.id))
+
+
+def follow_tag(db_session: Session, profile_id: UUID, slug: str) -> None:
+    profile = lock_profile(db_session, profile_id)
+    if slug in profile.tags:
+        return
+    if db_session.get(Tag, slug) is None:
+        raise YelpazeError(ErrorCode.NOT_FOUND, f"Tag {slug} does not exist")
+    if len(profile.tags) >= MAX_FOLLOWED_TAG_COUNT:
+        raise YelpazeError(
+            ErrorCode.TAG_LIMIT_REACHED, f"A profile follows at most {MAX_FOLLOWED_TAG_COUNT} tags"
+        )
+    profile.tags = [*profile.tags, slug]
+
+
+def unfollow_tag(db_session: Session, profile_id: UUID, slug: str) -> None:
+    profile = lock_profile(db_session, profile_id)
+    profile.tags = [followed_slug for followed_slug in profile.tags if followed_slug != slug]
+
+
+def _release_device_id(db_session: Session, device_id: str, new_owner_id: UUID) -> None:
+    """Take `device_id` from any other profile. The lock orders simultaneous claims of it."""
+    db_session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(device_id, 0))))
+    db_session.execute(
+        update(Profile)
+        .where(Profile.push_device_id == device_id, Profile.id != new_owner_id)
+        .values(push_device_id=None)
+    )

@@ -1,0 +1,135 @@
+"""Sends a notification to its audience, with retries."""
+
+import logging
+from collections import Counter
+from collections.abc import Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select, update
+from sqlalchemy.orm import Session, sessionmaker
+
+from yelpaze.domain.quiet_hours import QuietHours, calculate_push_expiry, is_within_quiet_hours
+from yelpaze.models import Notification, Profile, PushDelivery
+from yelpaze.push import MAX_CONCURRENT_SEND_COUNT, PushError, PushGateway, UnregisteredDeviceError
+from yelpaze.services.jobs import JobName, enqueue_job
+from yelpaze.services.push_audience import find_reachable_devices, reserve_deliveries
+
+MAX_ATTEMPT_COUNT = 3
+RETRY_DELAY = timedelta(seconds=15)
+# Results are committed per batch, so a killed worker repeats at most this many sends.
+SEND_BATCH_SIZE = 250
+
+logger = logging.getLogger(__name__)
+
+
+def deliver_notification(
+    session_factory: sessionmaker[Session],
+    gateway: PushGateway,
+    notification_id: UUID,
+    attempt: int,
+    get_now: Callable[[], datetime],
+) -> None:
+    """Run attempt number `attempt`, counted from 1, and queue the next if a send failed.
+
+    It takes a clock and not an instant because quiet hours can begin during a long delivery.
+    """
+    if attempt == 1:
+        reserve_deliveries(session_factory, notification_id, get_now())
+    is_pending = (PushDelivery.notification_id == notification_id) & ~PushDelivery.is_sent
+    with session_factory() as db_session:
+        notification = db_session.get_one(Notification, notification_id)
+        device_ids = db_session.scalars(select(PushDelivery.device_id).where(is_pending))
+        batches = list(device_ids.partitions(SEND_BATCH_SIZE))
+
+    for batch in batches:
+        with session_factory() as db_session:
+            devices = find_reachable_devices(
+                db_session, Profile.push_device_id.in_(batch), get_now()
+            )
+        results = _send_batch(gateway, notification, devices, get_now)
+        with session_factory.begin() as db_session:
+            _record_results(db_session, notification_id, batch, results)
+
+    with session_factory.begin() as db_session:
+        if not db_session.scalar(select(exists().where(is_pending))):
+            return
+        if attempt < MAX_ATTEMPT_COUNT:
+            enqueue_job(
+                db_session,
+                JobName.DELIVER_NOTIFICATION,
+                run_at=get_now() + RETRY_DELAY * attempt,
+                notification_id=str(notification_id),
+                attempt=attempt + 1,
+            )
+        else:
+            dropped = db_session.scalars(
+                delete(PushDelivery).where(is_pending).returning(PushDelivery.device_id)
+            ).all()
+            logger.error(
+                "Dropped %d pushes of notification %s after %d attempts",
+                len(dropped),
+                notification_id,
+                attempt,
+            )
+
+
+def _send_batch(
+    gateway: PushGateway,
+    notification: Notification,
+    quiet_hours_by_device_id: dict[str, QuietHours],
+    get_now: Callable[[], datetime],
+) -> dict[str, PushError | None]:
+    """Map each device id to its error, or to None if the push was sent."""
+
+    def send_push(device_id: str) -> tuple[str, PushError | None]:
+        quiet_hours, now = quiet_hours_by_device_id[device_id], get_now()
+        if is_within_quiet_hours(quiet_hours, now):
+            return device_id, PushError("Quiet hours began during the delivery")
+        expires_at = calculate_push_expiry(quiet_hours, now)
+        try:
+            gateway.send(
+                device_id, notification.title, notification.story_id, expires_at=expires_at
+            )
+        except PushError as error:
+            return device_id, error
+        return device_id, None
+
+    with ThreadPoolExecutor(MAX_CONCURRENT_SEND_COUNT) as executor:
+        return dict(executor.map(send_push, quiet_hours_by_device_id))
+
+
+def _record_results(
+    db_session: Session,
+    notification_id: UUID,
+    device_ids: Sequence[str],
+    results: dict[str, PushError | None],
+) -> None:
+    """Leave pending only the failures that a retry can fix."""
+    errors = {device_id: error for device_id, error in results.items() if error is not None}
+    sent_ids = results.keys() - errors.keys()
+    unreachable_ids = set(device_ids) - results.keys()
+    unregistered_ids = {
+        device_id
+        for device_id, error in errors.items()
+        if isinstance(error, UnregisteredDeviceError)
+    }
+    is_of_notification = PushDelivery.notification_id == notification_id
+    db_session.execute(
+        update(PushDelivery)
+        .where(is_of_notification, PushDelivery.device_id.in_(sent_ids))
+        .values(is_sent=True)
+    )
+    db_session.execute(
+        delete(PushDelivery).where(
+            is_of_notification, PushDelivery.device_id.in_(unreachable_ids | unregistered_ids)
+        )
+    )
+    db_session.execute(
+        update(Profile)
+        .where(Profile.push_device_id.in_(unregistered_ids))
+        .values(push_device_id=None)
+    )
+    for reason, failure_count in Counter(map(str, errors.values())).items():
+        logger.warning("%d pushes failed: %s", failure_count, reason)

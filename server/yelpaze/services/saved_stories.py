@@ -1,0 +1,80 @@
+"""Saved stories, ordered by last-write-wins."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Subquery, func, select
+from sqlalchemy.dialects.postgresql import distinct_on, insert
+from sqlalchemy.orm import Session
+
+from yelpaze.errors import ErrorCode, YelpazeError
+from yelpaze.models import SavedStory, Story
+from yelpaze.services.profiles import lock_profile
+from yelpaze.services.stories import (
+    SELECT_STORY_CARDS,
+    StoryCardRow,
+    load_story_cards,
+    resolve_story_id,
+)
+
+MAX_SAVED_STORY_COUNT = 500
+
+
+def list_saved_stories(db_session: Session, profile_id: UUID, now: datetime) -> list[StoryCardRow]:
+    """Return the cards, each with its `saved_at`, newest first."""
+    changes = _select_latest_changes(profile_id)
+    statement = (
+        SELECT_STORY_CARDS.add_columns(changes.c.changed_at.label("saved_at"))
+        .join(changes, changes.c.resolved_id == Story.id)
+        .where(changes.c.is_saved)
+        .order_by(changes.c.changed_at.desc(), Story.id)
+    )
+    return load_story_cards(db_session, statement, now)
+
+
+def set_story_saved(
+    db_session: Session,
+    profile_id: UUID,
+    story_id: UUID,
+    *,
+    is_saved: bool,
+    changed_at: datetime,
+    now: datetime,
+) -> None:
+    """Apply a save or an unsave, unless a change at or after `changed_at` is already stored."""
+    lock_profile(db_session, profile_id)
+    resolved_id = resolve_story_id(db_session, story_id)
+    changes = _select_latest_changes(profile_id)
+    latest = db_session.execute(select(changes).where(changes.c.resolved_id == resolved_id)).first()
+    if latest is not None and latest.changed_at >= changed_at:
+        return
+    was_saved = latest is not None and latest.is_saved
+    if is_saved and not was_saved:
+        _check_saved_limit(db_session, changes)
+    values = {"is_saved": is_saved, "changed_at": changed_at, "received_at": now}
+    db_session.execute(
+        insert(SavedStory)
+        .values(profile_id=profile_id, story_id=resolved_id, **values)
+        .on_conflict_do_update(index_elements=["profile_id", "story_id"], set_=values)
+    )
+
+
+def _check_saved_limit(db_session: Session, changes: Subquery) -> None:
+    saved_count = db_session.execute(select(func.count()).where(changes.c.is_saved)).scalar_one()
+    if saved_count >= MAX_SAVED_STORY_COUNT:
+        raise YelpazeError(
+            ErrorCode.SAVED_LIMIT_REACHED,
+            f"A profile saves at most {MAX_SAVED_STORY_COUNT} stories",
+        )
+
+
+def _select_latest_changes(profile_id: UUID) -> Subquery:
+    """Select the profile's newest change per story, taking merged stories as their target."""
+    return (
+        select(Story.resolved_id, SavedStory.is_saved, SavedStory.changed_at)
+        .join(Story, Story.id == SavedStory.story_id)
+        .where(SavedStory.profile_id == profile_id)
+        .ext(distinct_on(Story.resolved_id))
+        .order_by(Story.resolved_id, SavedStory.changed_at.desc())
+        .subquery()
+    )
