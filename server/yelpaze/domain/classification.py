@@ -13,6 +13,8 @@ from yelpaze.domain.turkish import create_slug
 from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, PhraseMatcher, load_vocabulary
 
 SECTION_WEIGHT = 12
+# A world section also holds foreign science, technology and culture.
+WORLD_SECTION_WEIGHT = 6
 DOMESTIC_SECTION_WEIGHT = 4
 KEYWORD_WEIGHT = 3
 FOREIGN_PLACE_WEIGHT = 2
@@ -20,7 +22,7 @@ WEAK_KEYWORD_WEIGHT = 1
 
 # A foreign official's title is preceded by the country's name, so it does not start the text.
 TURKISH_OFFICIAL_PATTERN = re.compile(
-    r"(Cumhurbaşkanı|Bakan|(Dışişleri|Mill[iî] Savunma) Bakanı|(TBMM|İletişim) Başkanı) "
+    r"(Cumhurbaşkanı|Başkan|Bakan|Dışişleri|Mill[iî] Savunma|MSB|TBMM|İletişim Başkanı)\b"
 )
 
 
@@ -65,6 +67,8 @@ def _list_section_evidence(article: StoryArticle) -> list[tuple[Category, int]]:
             # Outlets file politics under their general domestic section.
             evidence.append((Category.AGENDA, DOMESTIC_SECTION_WEIGHT))
             evidence.append((Category.POLITICS, DOMESTIC_SECTION_WEIGHT))
+        elif category is Category.WORLD:
+            evidence.append((category, WORLD_SECTION_WEIGHT))
         elif category is not None:
             evidence.append((category, SECTION_WEIGHT))
     return evidence

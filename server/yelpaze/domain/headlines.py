@@ -1,6 +1,7 @@
 """A story's headline, summary and image, taken from its most representative articles."""
 
 import math
+import re
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from functools import lru_cache
@@ -10,16 +11,19 @@ from uuid import UUID
 from yelpaze.domain.articles import StoryArticle
 from yelpaze.domain.titles import (
     HEADLINE_WORDS,
-    SENSATIONAL_MATCHER,
     clean_title,
     count_style_faults,
+    remove_emphasis,
     restore_sentence_case,
 )
-from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, PhraseMatcher, split_words
+from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, PhraseMatcher, list_stems, split_words
 
 TERM_LENGTH = 5
 STYLE_FAULT_FACTOR = 0.7
 MIN_SUMMARY_NEW_TERM_COUNT = 3
+SUFFIXED_NAME_PATTERN = re.compile(r"[A-ZÇĞİÖŞÜ]\w+(?=['’]\w)")
+# A question, a pointer to the article's body, or an uppercase word.
+SUMMARY_FAULT_PATTERN = re.compile(r"\?|İşte |haberimizde|[A-ZÇĞİÖŞÜ]{8,}")
 BOILERPLATE_MATCHER = PhraseMatcher(HEADLINE_WORDS["boilerplate"])
 
 
@@ -33,16 +37,21 @@ def choose_headline(articles: Sequence[StoryArticle]) -> str:
     """Return the plainest title that is closest to the others. `articles` must not be empty."""
     titles = [clean_title(article.title) for article in articles]
     centralities = _calculate_centralities(articles, titles)
-    scores = {
-        article: centrality * STYLE_FAULT_FACTOR ** count_style_faults(title)
-        for article, title, centrality in zip(articles, titles, centralities, strict=True)
-    }
-    reference_text = "\n".join(titles + [article.summary or "" for article in articles])
-    return restore_sentence_case(clean_title(_sort_by_score(scores)[0].title), reference_text)
+    story_text = "\n".join(titles + [article.summary or "" for article in articles])
+    suffixed_names = set(split_words(" ".join(SUFFIXED_NAME_PATTERN.findall(story_text))))
+    scores = {}
+    for article, title, centrality in zip(articles, titles, centralities, strict=True):
+        fault_count = count_style_faults(title) + _lacks_apostrophe(title, suffixed_names)
+        scores[article] = centrality * STYLE_FAULT_FACTOR**fault_count
+    headline = clean_title(_sort_by_score(scores)[0].title)
+    return remove_emphasis(restore_sentence_case(headline, story_text))
 
 
 def choose_summary_article(articles: Sequence[StoryArticle]) -> StoryArticle | None:
-    """Return the article with the plainest central summary, or None if none is informative."""
+    """Return the article whose summary is plain, central and agrees with the headline.
+
+    Return None if every summary is missing, boilerplate or a repeat of its title.
+    """
     summaries = [article.summary or "" for article in articles]
     centralities = _calculate_centralities(articles, summaries)
     scores = {
@@ -50,6 +59,10 @@ def choose_summary_article(articles: Sequence[StoryArticle]) -> StoryArticle | N
         for article, summary, centrality in zip(articles, summaries, centralities, strict=True)
         if _is_informative(summary, article.title)
     }
+    if len(scores) > 1:
+        headline_terms = _extract_terms(choose_headline(articles))
+        for article in scores:
+            scores[article] *= 1 + len(headline_terms & _extract_terms(article.summary or ""))
     return next(iter(_sort_by_score(scores)), None)
 
 
@@ -61,6 +74,8 @@ def choose_image_url(articles: Sequence[StoryArticle]) -> str | None:
 
 def _calculate_centralities(articles: Sequence[StoryArticle], texts: list[str]) -> list[float]:
     """Score each article's entry in `texts` by how many other sources use its terms."""
+    if len(articles) == 1:
+        return [1.0]
     title_terms: defaultdict[UUID, set[str]] = defaultdict(set)
     all_terms: defaultdict[UUID, set[str]] = defaultdict(set)
     for article in articles:
@@ -75,7 +90,7 @@ def _calculate_centralities(articles: Sequence[StoryArticle], texts: list[str]) 
         terms = _extract_terms(text)
         own_count = len(terms & title_terms[article.source_id])
         own_count += len(terms & all_terms[article.source_id])
-        shared_count = sum(term_counts[term] for term in terms) - own_count
+        shared_count = sum([term_counts[term] for term in terms]) - own_count
         centralities.append((1 + shared_count) / math.sqrt(1 + len(terms)))
     return centralities
 
@@ -89,6 +104,12 @@ def _sort_by_score(scores: dict[StoryArticle, float]) -> list[StoryArticle]:
     return sorted(scores, key=lambda article: (-scores[article], article.published_at, article.url))
 
 
+def _lacks_apostrophe(title: str, suffixed_names: set[str]) -> bool:
+    """Some RSS feeds strip apostrophes from their titles, which gives "İzmirde"."""
+    return any(not suffixed_names.isdisjoint(list_stems(word)[1:]) for word in split_words(title))
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _is_informative(summary: str, title: str) -> bool:
     new_terms = _extract_terms(summary) - _extract_terms(title)
     is_boilerplate = bool(BOILERPLATE_MATCHER.find_phrases(summary))
@@ -97,4 +118,4 @@ def _is_informative(summary: str, title: str) -> bool:
 
 def _count_summary_faults(summary: str) -> int:
     is_truncated = summary.endswith("...") or not summary.endswith((".", '"', "”"))
-    return sum((is_truncated, "?" in summary, bool(SENSATIONAL_MATCHER.find_phrases(summary))))
+    return is_truncated + len(SUMMARY_FAULT_PATTERN.findall(summary))

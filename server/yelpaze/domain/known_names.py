@@ -19,16 +19,21 @@ LABEL_BY_SPELLING = PROVINCES | FOREIGN_PLACES | STATE_INSTITUTIONS | ORGANIZATI
 KNOWN_NAME_MATCHER = PhraseMatcher(
     spelling for spelling in LABEL_BY_SPELLING if spelling not in AMBIGUOUS_SPELLINGS
 )
+GENERIC_INSTITUTION_SPELLINGS = frozenset(
+    spelling
+    for spelling in STATE_INSTITUTIONS
+    if not (spelling[:2].isupper() or spelling.startswith("Türkiye"))
+)
 
 
 def find_known_names(text: str) -> list[str]:
     """Return the labels of the listed names in `text`, in order.
 
-    A state institution that follows a foreign place belongs to that place, and is left out.
+    An institution such as "Merkez Bankası" is left out after a foreign place, whose own it may be.
     """
     labels: list[str] = []
     for spelling in KNOWN_NAME_MATCHER.find_phrases(text):
-        follows_foreign_place = bool(labels) and labels[-1] in FOREIGN_PLACES
-        if not (follows_foreign_place and spelling in STATE_INSTITUTIONS):
+        is_generic = spelling in GENERIC_INSTITUTION_SPELLINGS
+        if not is_generic or FOREIGN_PLACES.keys().isdisjoint(labels):
             labels.append(LABEL_BY_SPELLING[spelling])
     return labels

@@ -37,8 +37,12 @@ def split_sequence(sequence: str) -> Iterator[Segment]:
     follows_title = False
     for position, token in enumerate(tokens, start=1):
         word, role = _parse_token(token)
-        is_leading_connector = word == "ve" and not words
-        if role not in (WordRole.TITLE, WordRole.STOP_WORD) and not is_leading_connector:
+        if not words and word == "ve":
+            continue
+        if not words and role is WordRole.GENERIC_HEAD_NOUN:
+            # As a first word it is no head noun: "Merkezi Kayıt Kuruluşu".
+            role = WordRole.NAME
+        if role not in (WordRole.TITLE, WordRole.STOP_WORD):
             words.append(word)
         if role is not WordRole.NAME or word != token or position == len(tokens):
             if words:

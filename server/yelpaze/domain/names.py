@@ -17,15 +17,19 @@ from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, WORD_CACHE_SIZE
 
 MAX_NAME_WORD_COUNT = 5
 MIN_NAME_LENGTH = 3
-MAX_SENTENCE_CASE_CAPITAL_SHARE = 0.85
 
-CAPITALIZED_WORD = r"[A-ZÇĞİÖŞÜÂÉ]\w*(?:[-&]\w+|\.[A-Z]{2,}\b)*(?:['’]\w+)*"
+CAPITALIZED_WORD = r"[A-ZÇĞİÖŞÜÂÉ](?<!\w.)\w*(?:[-&]\w+|\.[A-Z]{2,}\b)*(?:['’]\w+)*"
 SEQUENCE_PATTERN = re.compile(
-    rf"\b{CAPITALIZED_WORD}(?: (?:ve |bin |von |van |der |e[dlrsş]-)*{CAPITALIZED_WORD})*"
+    rf"{CAPITALIZED_WORD}(?: (?:ve |bin |von |van |der |e[dlrsş]-)*{CAPITALIZED_WORD})*"
 )
+LOWERCASE_WORD_PATTERN = re.compile(r" (?!(?:ve|ile|d[ae]|m[ıiuü])\b)[a-zçğıöşü]")
+CONSTITUENCY_PATTERN = re.compile(r" (?!Parti)\w[a-zçğıöşüâ]+ Milletvekili")
 PLACE_NOUN_PATTERN = re.compile(r" (ilçesi|kenti|şehri|eyaleti|beldesi)")
 LOCATIVE_SUFFIX_PATTERN = re.compile(r"['’]n?[dt][ae](ki)?")
 ACRONYM_OR_BRAND_PATTERN = re.compile(r"^[^-]+[A-ZÇĞİÖŞÜ]|\d|spor$|bank$")
+# Parts of a name that only some outlets write: a leading "Türk", the Arabic article, and the last
+# letter of a Slavic -iy.
+OPTIONAL_PART_PATTERN = re.compile(r"^Türk(iye)? |(?<= )[eE][dlrsş]-|(?<=\w\wi)y\b")
 
 
 class NameKind(IntEnum):
@@ -45,7 +49,8 @@ def find_names(text: str) -> frozenset[Name]:
     """Return the names in `text`, without titles or suffixes."""
     matches = list(SEQUENCE_PATTERN.finditer(text))
     # The underscore is a word of no name, so no name can span two sequences.
-    known_labels = find_known_names(" _ ".join([match[0] for match in matches]))
+    capitalized_text = " _ ".join([match[0] for match in matches])
+    known_labels = find_known_names(CONSTITUENCY_PATTERN.sub("", capitalized_text))
     names = {Name(label, NameKind.ENTITY) for label in known_labels}
     if not is_title_case(text):
         for match in matches:
@@ -54,9 +59,8 @@ def find_names(text: str) -> frozenset[Name]:
 
 
 def is_title_case(text: str) -> bool:
-    """Return whether nearly every word of `text` is capitalised, names or not."""
-    initials = [word[0] for word in text.split() if word[0].isalpha() and word != "ve"]
-    return sum(map(str.isupper, initials)) > MAX_SENTENCE_CASE_CAPITAL_SHARE * len(initials)
+    """Return whether every word of `text` except particles is capitalised."""
+    return not LOWERCASE_WORD_PATTERN.search(text)
 
 
 def _has_entity_context(match: re.Match[str]) -> bool:
@@ -87,9 +91,13 @@ def _parse_segment(segment: Segment, has_entity_context: bool) -> Iterator[Name]
         if segment.end_role is WordRole.TITLE:
             # The words before a title are part of it, as in "Genel Başkan".
             labels.pop()
+        elif segment.follows_title and segment.words[-1] in LABEL_BY_SPELLING:
+            # Without a comma, a known name can follow the person: "Vali Ali Kaya İzmir'de".
+            labels[-1] = labels[-1].rpartition(" ")[0]
         for label in labels:
             if not find_known_names(label):
-                yield Name(label, _classify_name(label, segment, has_entity_context))
+                name = OPTIONAL_PART_PATTERN.sub("", label)
+                yield Name(name, _classify_name(name, segment, has_entity_context))
 
 
 def _classify_name(label: str, segment: Segment, has_entity_context: bool) -> NameKind:
@@ -121,11 +129,12 @@ def _is_unlisted_entity(words: tuple[str, ...]) -> bool:
 
 
 def _has_name_shape(label: str) -> bool:
-    """Reject initials, uppercase subheadings and overlong phrases."""
+    """Reject initials, a word joined to a model code, uppercase subheadings and long phrases."""
     words = label.split()
     return (
         len(label) >= MIN_NAME_LENGTH
         and len(words) <= MAX_NAME_WORD_COUNT
         and len(words[-1]) > 1
+        and (len(words) == 1 or not label[-1].isdigit())
         and sum(word.isalpha() and word.isupper() for word in words) <= 1
     )

@@ -73,8 +73,8 @@ class PhraseMatcher:
         words = split_words(text)
         phrases = []
         next_index = 0
-        for index, word in enumerate(words):
-            if index < next_index or self._first_words.isdisjoint(list_stems(word)):
+        for index, stems in enumerate(map(list_stems, words)):
+            if self._first_words.isdisjoint(stems) or index < next_index:
                 continue
             if match := self._match_prefix(words[index:]):
                 phrases.append(self._phrase_by_words[match])
