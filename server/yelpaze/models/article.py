@@ -4,11 +4,19 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from yelpaze.domain.categories import Category
+from yelpaze.domain.terms import calculate_term_weights
 from yelpaze.models.base import Base, UuidPrimaryKey
 from yelpaze.models.source import Source
+
+
+def _derive_term_weights(context: DefaultExecutionContext) -> dict[str, float]:
+    columns = context.current_parameters or {}
+    return calculate_term_weights(columns["title"], columns.get("summary"))
 
 
 class Article(Base):
@@ -30,5 +38,9 @@ class Article(Base):
     published_at: Mapped[datetime]
     rss_category: Mapped[Category | None]
     tone: Mapped[float | None]
+    # Derived at insert time, so that a clustering run need not tokenise two days of articles.
+    term_weights: Mapped[dict[str, float]] = mapped_column(
+        JSONB, default=_derive_term_weights, deferred=True
+    )
 
     source: Mapped[Source] = relationship()

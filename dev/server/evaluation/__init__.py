@@ -1,0 +1,1 @@
+"""Measures and refits clustering on files of articles."""

@@ -1,0 +1,29 @@
+"""Suggests the stories that an editor may want to merge with another."""
+
+import heapq
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from yelpaze.domain.clusterer import Clusterer
+from yelpaze.services.stories import resolve_story
+from yelpaze.services.story_clusters import load_open_clusters
+
+# The index ranks by shared terms alone, so more candidates are scored than returned.
+CANDIDATES_PER_RESULT = 3
+
+
+def find_similar_story_ids(db_session: Session, story_id: UUID, limit: int) -> list[UUID]:
+    """Return other open stories within the clustering window, the most similar first."""
+    story = resolve_story(db_session, story_id)
+    clusters = load_open_clusters(db_session, story.last_updated_at, story.last_updated_at)
+    own_cluster = next((cluster for cluster in clusters if story.id in cluster.story_ids), None)
+    if own_cluster is None:
+        return []
+    similarities = Clusterer(clusters).score_candidates(own_cluster, limit * CANDIDATES_PER_RESULT)
+    best_clusters = heapq.nlargest(
+        limit,
+        (cluster for cluster in clusters if cluster is not own_cluster),
+        key=lambda cluster: (similarities.get(cluster, 0), len(cluster.articles)),
+    )
+    return [cluster.story_ids[0] for cluster in best_clusters]

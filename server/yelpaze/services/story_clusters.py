@@ -1,0 +1,45 @@
+"""Loads articles and open stories in the form that clustering reads."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from yelpaze.domain.clusterer import CLUSTERING_WINDOW
+from yelpaze.domain.clusters import Cluster, ClusterArticle
+from yelpaze.models import Article, Story, StoryStatus
+
+# The columns are in the order of ClusterArticle's fields. The row order makes runs repeatable.
+SELECT_CLUSTER_ARTICLES = select(
+    Article.id,
+    Article.source_id,
+    Article.title,
+    Article.summary,
+    Article.published_at,
+    Article.term_weights,
+).order_by(Article.published_at, Article.url)
+
+
+def load_pending_articles(db_session: Session) -> list[ClusterArticle]:
+    rows = db_session.execute(SELECT_CLUSTER_ARTICLES.where(Article.story_id.is_(None)))
+    return [ClusterArticle(*row) for row in rows]
+
+
+def load_open_clusters(db_session: Session, start: datetime, end: datetime) -> list[Cluster]:
+    """Return the open stories last updated within CLUSTERING_WINDOW of `start` to `end`."""
+    statement = (
+        SELECT_CLUSTER_ARTICLES.add_columns(Story.id, Story.is_curated)
+        .join_from(Article, Story)
+        .where(
+            Story.status == StoryStatus.OPEN,
+            Story.article_count > 0,
+            Story.last_updated_at.between(start - CLUSTERING_WINDOW, end + CLUSTERING_WINDOW),
+        )
+    )
+    clusters_by_story_id: dict[UUID, Cluster] = {}
+    for *article_columns, story_id, is_curated in db_session.execute(statement):
+        if story_id not in clusters_by_story_id:
+            clusters_by_story_id[story_id] = Cluster([], [story_id], is_curated)
+        clusters_by_story_id[story_id].articles.append(ClusterArticle(*article_columns))
+    return list(clusters_by_story_id.values())
