@@ -4,7 +4,6 @@ import re
 from collections.abc import Iterator, Mapping
 
 from bs4 import BeautifulSoup
-from bs4.filter import SoupStrainer
 from feedparser import FeedParserDict
 
 from yelpaze.ingestion.rss_text import MAX_MARKUP_LENGTH
@@ -19,7 +18,7 @@ TRACKER_OR_ICON_PATTERN = re.compile(
     r"|/(?:__utm|1x1|beacon|blank|pixel|spacer|track(?:er|ing)?)(?:\.gif|\.png|\.php|\?|$)",
     re.I,
 )
-IMG_TAG_PATTERN = re.compile(r"<img\s", re.I)
+IMG_TAG_PATTERN = re.compile(r"""<img\s(?:"[^"<]*"|[^<>"])*>""", re.I)
 PIXEL_SIZE_PATTERN = re.compile(r"([0-9]{1,5})(?:px)?")
 
 
@@ -61,9 +60,11 @@ def _list_custom_references(entry: FeedParserDict) -> list[str]:
 
 
 def _iterate_img_references(markup: str) -> Iterator[str]:
-    if not IMG_TAG_PATTERN.search(markup):
+    # Parsing the rest of an article's body would take longer than all else in its item.
+    img_markup = "".join(IMG_TAG_PATTERN.findall(markup))
+    if not img_markup:
         return
-    for tag in BeautifulSoup(markup, "html.parser", parse_only=SoupStrainer("img")).find_all():
+    for tag in BeautifulSoup(img_markup, "html.parser").find_all():
         if not any(_is_below_min_size(str(tag.get(name))) for name in ("width", "height")):
             # A lazily loaded image has a placeholder in src.
             yield str(tag.get("data-src") or tag.get("src") or "")

@@ -32,7 +32,7 @@ def parse_rss(
 ) -> list[ParsedArticle]:
     """Return one article per URL, in document order, skipping items without a title or a link.
 
-    Raises InvalidRssDocumentError if `content` is not a complete RSS or Atom document.
+    Raises RssFeedError if `content` is not a complete RSS or Atom document.
     """
     articles_by_url: dict[str, ParsedArticle] = {}
     for index, entry in enumerate(read_entries(content, content_type=content_type)):

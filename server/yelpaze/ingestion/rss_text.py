@@ -22,6 +22,8 @@ HTML_PATTERN = re.compile(r"</[a-z][\w:]*\s*>|<(?:br|div|hr|img|p)[\s/>]|<a\s+hr
 BLOCK_BOUNDARY_PATTERN = re.compile(
     r"</?(?:article|blockquote|br|div|figure|h[1-6]|header|hr|li|p|section|td|th)\b", re.I
 )
+# Delimiters of an escaped CDATA or conditional section; html.parser rejects a stray one.
+MARKED_SECTION_PATTERN = re.compile(r"<!\[(?:CDATA\[|[^<>\]]*\]>)?|\]\]>")
 # The semicolon is required: html.unescape alone reads "Faiz&para" as "Faiz¶".
 ENTITY_PATTERN = re.compile(r"&#?\w{1,32};")
 # Controls, surrogates, and zero-width, bidirectional and replacement characters.
@@ -53,7 +55,7 @@ def extract_summary(markup: str, *, title: str) -> str | None:
     if len(paragraphs) > 1 and _is_title_line(paragraphs[0], title):
         paragraphs = paragraphs[1:]
     text = " ".join(filter(None, map(_remove_boilerplate, paragraphs)))
-    if text in ("", title):
+    if text == title or not any(map(str.isalnum, text)):
         return None
     return truncate_at_word(text, MAX_SUMMARY_LENGTH)
 
@@ -74,6 +76,7 @@ def remove_unprintable_characters(text: str) -> str:
 def _extract_paragraphs(markup: str) -> list[str]:
     text = markup[:MAX_MARKUP_LENGTH]
     for _ in range(MAX_ESCAPE_DEPTH):
+        text = MARKED_SECTION_PATTERN.sub(" ", text)
         text = _strip_tags(text) if HTML_PATTERN.search(text) else _decode_entities(text)
     text = unicodedata.normalize("NFC", remove_unprintable_characters(text))
     paragraphs = (" ".join(paragraph.split()) for paragraph in text.split(PARAGRAPH_SEPARATOR))

@@ -35,7 +35,8 @@ def resolve_url(reference: str, *, base_url: str) -> str | None:
     if reference.startswith("www."):
         reference = f"//{reference}"
     try:
-        parts = urlsplit(urljoin(base_url, reference))
+        # urljoin would complete a bare "https://" into base_url itself.
+        parts = urlsplit(reference if urlsplit(reference).scheme else urljoin(base_url, reference))
         authority = _normalize_authority(parts)
     except ValueError:
         return None
