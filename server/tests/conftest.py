@@ -1,17 +1,20 @@
 """One migrated database per test run, emptied after each test that uses it."""
 
 import os
+import socket
+from datetime import UTC, datetime
 
 import pytest
-from fake_push_gateway import FakePushGateway
 
 from dev_database import drop_database, recreate_database
-from tests.factories import EDITOR_PASSWORD, EDITOR_USERNAME, SIGNING_KEY
+from fake_push_gateway import FakePushGateway
+from tests.api_requests import create_client, sign_in_reader
+from tests.factories import SIGNING_KEY, TOKEN_KEY, create_editor_account
 from yelpaze.app import STATEMENT_TIMEOUT, create_app
 from yelpaze.config import Settings
 from yelpaze.database import create_database_engine, create_session_factory
 from yelpaze.models import Base
-from yelpaze.services.editors import create_editor
+from yelpaze.services.tokens import issue_editor_token
 
 
 @pytest.fixture(scope="session")
@@ -55,6 +58,23 @@ def settings(database_url):
 
 
 @pytest.fixture
+def environment(monkeypatch, database_url):
+    """Set the required environment variables and unset the optional ones."""
+    for name in Settings.model_fields:
+        monkeypatch.delenv(name.upper(), raising=False)
+    monkeypatch.setenv("DATABASE_URL", database_url)
+    monkeypatch.setenv("SIGNING_KEY", SIGNING_KEY)
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that refuses connections: it is bound, but nothing listens on it."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]
+
+
+@pytest.fixture
 def push_gateway():
     return FakePushGateway()
 
@@ -72,7 +92,7 @@ def client(app):
 
 @pytest.fixture
 def create_reader_client(app):
-    return lambda: sign_in(app.test_client(), "/session/anonymous")
+    return lambda: sign_in_reader(app)
 
 
 @pytest.fixture
@@ -81,14 +101,10 @@ def reader_client(create_reader_client):
 
 
 @pytest.fixture
-def editor_client(app, db_session):
-    create_editor(db_session, EDITOR_USERNAME, EDITOR_PASSWORD)
-    db_session.commit()
-    credentials = {"username": EDITOR_USERNAME, "password": EDITOR_PASSWORD}
-    return sign_in(app.test_client(), "/session/editor", credentials)
+def editor_account(db_session):
+    return create_editor_account(db_session)
 
 
-def sign_in(client, path, body=None):
-    token = client.post(path, json=body).json["token"]
-    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
-    return client
+@pytest.fixture
+def editor_client(app, editor_account):
+    return create_client(app, issue_editor_token(editor_account, TOKEN_KEY, datetime.now(UTC)))

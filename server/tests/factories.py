@@ -4,13 +4,21 @@ import secrets
 from datetime import UTC, datetime, timedelta
 from itertools import count
 
+from pydantic import SecretStr
+from werkzeug.security import generate_password_hash
+
 from yelpaze.domain.categories import Category
-from yelpaze.models import Article, Profile, RssFeed, Source, Story
-from yelpaze.services.story_recomputation import recompute_stories
+from yelpaze.models import Article, EditorAccount, Profile, Role, RssFeed, Source, Story, Tag
+from yelpaze.services.story_recomputation import build_new_story, recompute_stories
+from yelpaze.services.tokens import load_token_key
 
 SIGNING_KEY = secrets.token_hex()
+TOKEN_KEY = load_token_key(SecretStr(SIGNING_KEY))
 EDITOR_USERNAME = "editor"
 EDITOR_PASSWORD = secrets.token_urlsafe()
+# One iteration keeps the sign-ins of tests fast.
+EDITOR_PASSWORD_HASH = generate_password_hash(EDITOR_PASSWORD, "pbkdf2:sha256:1")
+DEFAULT_TITLE = "Vapur seferleri yeniden başladı"
 
 _sequence = count(1)
 
@@ -42,7 +50,7 @@ def create_rss_feed(db_session, source, **columns):
 def create_article(db_session, source, **columns):
     defaults = {
         "url": f"https://{source.domain}/haber/{next(_sequence)}",
-        "title": "Vapur seferleri yeniden başladı",
+        "title": DEFAULT_TITLE,
         "published_at": get_past_time(hours=1),
     }
     return _commit_row(db_session, Article(source_id=source.id, **defaults | columns))
@@ -51,7 +59,7 @@ def create_article(db_session, source, **columns):
 def create_story(
     db_session,
     *,
-    title="Vapur seferleri yeniden başladı",
+    title=DEFAULT_TITLE,
     leanings=(-1, 1),
     sources=None,
     category=Category.AGENDA,
@@ -81,8 +89,33 @@ def create_story(
     return story
 
 
+def create_empty_stories(db_session, story_count):
+    """Create stories without articles, for tests that need only many ids."""
+    stories = [build_new_story(DEFAULT_TITLE, get_past_time(hours=1)) for _ in range(story_count)]
+    db_session.add_all(stories)
+    db_session.commit()
+    return stories
+
+
+def create_tag(db_session, slug, **columns):
+    return _commit_row(db_session, Tag(slug=slug, **{"label": slug, "story_count": 1} | columns))
+
+
 def create_profile(db_session, **columns):
     return _commit_row(db_session, Profile(**columns))
+
+
+def create_subscriber(db_session, device_id, **columns):
+    return create_profile(db_session, notify_important=True, push_device_id=device_id, **columns)
+
+
+def create_editor_account(db_session):
+    account = EditorAccount(
+        profile_id=create_profile(db_session, role=Role.EDITOR).id,
+        username=EDITOR_USERNAME,
+        password_hash=EDITOR_PASSWORD_HASH,
+    )
+    return _commit_row(db_session, account)
 
 
 def _commit_row(db_session, row):

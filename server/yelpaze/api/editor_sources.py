@@ -17,6 +17,7 @@ from yelpaze.domain.leaning import MAX_LEANING, MIN_LEANING
 from yelpaze.domain.rss_failures import RssFailureCause
 from yelpaze.services import sources
 
+SCHEME_PATTERN = re.compile(r"\w+://")
 DOMAIN_PATTERN = re.compile(r"([a-z0-9-]{1,63}\.){1,8}[a-z][a-z0-9-]{1,62}")
 # After percent-encoding; a longer value does not fit the unique index.
 MAX_RSS_URL_LENGTH = 2000
@@ -48,7 +49,7 @@ class SourceInput(RequestSchema):
     @field_validator("domain")
     @classmethod
     def extract_domain(cls, value: str) -> str:
-        url = HttpUrl(value if "://" in value else f"https://{value}")
+        url = HttpUrl(value if SCHEME_PATTERN.match(value) else f"https://{value}")
         domain = (url.host or "").removeprefix("www.").removesuffix(".")
         if not DOMAIN_PATTERN.fullmatch(domain):
             raise ValueError("must be a domain name, such as example.com")

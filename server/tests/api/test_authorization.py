@@ -1,0 +1,108 @@
+import re
+import secrets
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import pytest
+from pydantic import SecretStr
+
+from tests.api_requests import create_client, get_error
+from tests.factories import TOKEN_KEY, get_past_time
+from yelpaze.services.tokens import issue_editor_token, load_token_key
+
+PUBLIC_ROUTES = [
+    "GET /health",
+    "POST /analytics",
+    "POST /session/anonymous",
+    "POST /session/editor",
+]
+EDITOR_ROUTES = [
+    "GET /editor/sources",
+    "GET /editor/stories",
+    "GET /editor/stories/{story_id}/merge-candidates",
+    "GET /editor/stories/{story_id}/merge-preview",
+    "GET /editor/stories/{story_id}/notification-preview",
+    "PATCH /stories/{story_id}",
+    "POST /sources",
+    "POST /stories/{story_id}/important",
+    "POST /stories/{story_id}/merge",
+    "POST /stories/{story_id}/split",
+    "PUT /sources/{source_id}",
+]
+READER_ROUTES = [
+    "DELETE /profile",
+    "DELETE /saved/{story_id}",
+    "DELETE /tags/{slug}/follow",
+    "DELETE /views/recent",
+    "GET /categories/{slug}/feed",
+    "GET /feed",
+    "GET /perspective",
+    "GET /profile",
+    "GET /radar",
+    "GET /saved",
+    "GET /sources",
+    "GET /stories/{story_id}",
+    "GET /tags",
+    "GET /tags/popular",
+    "GET /views/recent",
+    "POST /tags/{slug}/follow",
+    "POST /views",
+    "PUT /profile",
+    "PUT /saved/{story_id}",
+]
+
+
+@pytest.fixture
+def expired_token_client(app, editor_account):
+    issued_at = get_past_time(hours=13)
+    return create_client(app, issue_editor_token(editor_account, TOKEN_KEY, issued_at))
+
+
+@pytest.fixture
+def forged_token_client(app, editor_account):
+    other_key = load_token_key(SecretStr(secrets.token_hex()))
+    return create_client(app, issue_editor_token(editor_account, other_key, datetime.now(UTC)))
+
+
+@pytest.fixture
+def disabled_editor_client(db_session, editor_account, editor_client):
+    editor_account.active = False
+    db_session.commit()
+    return editor_client
+
+
+def request_route(client, route):
+    method, path_template = route.split()
+    return client.open(re.sub(r"\{\w+\}", str(uuid4()), path_template), method=method)
+
+
+def test_route_lists_cover_every_operation(app):
+    routes = [
+        f"{method.upper()} {path}"
+        for path, operations in app.spec["paths"].items()
+        for method in operations
+    ]
+
+    assert sorted(routes) == sorted(PUBLIC_ROUTES + EDITOR_ROUTES + READER_ROUTES)
+
+
+@pytest.mark.parametrize("route", EDITOR_ROUTES)
+@pytest.mark.parametrize(
+    ("client_fixture", "expected_error"),
+    [
+        ("client", (401, "unauthorized")),
+        ("expired_token_client", (401, "unauthorized")),
+        ("forged_token_client", (401, "unauthorized")),
+        ("reader_client", (403, "forbidden")),
+        ("disabled_editor_client", (403, "forbidden")),
+    ],
+)
+def test_editor_route_requires_active_editor(request, route, client_fixture, expected_error):
+    response = request_route(request.getfixturevalue(client_fixture), route)
+
+    assert get_error(response) == expected_error
+
+
+@pytest.mark.parametrize("route", READER_ROUTES)
+def test_reader_route_requires_token(client, route):
+    assert get_error(request_route(client, route)) == (401, "unauthorized")
