@@ -1,0 +1,7 @@
+import { router } from 'expo-router'
+
+/** A screen that was opened by a link may have no history, so the fallback is the feed. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back()
+  else router.replace('/')
+}
