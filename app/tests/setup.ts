@@ -14,3 +14,17 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }))
+
+// The preset's randomUUID returns undefined.
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
+
+// expo-router/testing-library replaces Reanimated with this module. The packaged mock has no
+// useReducedMotion and never moves a carousel, so screen tests use the real implementation.
+jest.mock('react-native-reanimated/mock', () => {
+  const reanimated = jest.requireActual('react-native-reanimated')
+  reanimated.setUpTests()
+  return reanimated
+})
+
+// The app loads its fonts before the first screen. An icon would otherwise load one outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }))

@@ -1,0 +1,8 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
+import type { SecureStorage } from './types'
+
+export const secureStorage: SecureStorage = {
+  getItem: getItemAsync,
+  setItem: setItemAsync,
+  removeItem: deleteItemAsync,
+}
