@@ -1,0 +1,100 @@
+import { makeStyles } from '@rneui/themed'
+import { View } from 'react-native'
+import { strings } from '../i18n/tr'
+import type { ArticlePreview } from '../lib/api/schema'
+import { getLeaningBucket } from '../lib/leaning'
+import { formatRelativeTime, formatShortRelativeTime } from '../lib/time'
+import { useNow } from '../lib/useNow'
+import { LeaningBadge } from './LeaningBadge'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+interface ArticleRowProps {
+  article: ArticlePreview
+  summary?: string | null
+  onPress: () => void
+  /** Makes the badge and the source's name a separate button. */
+  onSourcePress?: () => void
+}
+
+export function ArticleRow({ article, summary, onPress, onSourcePress }: ArticleRowProps) {
+  const styles = useStyles()
+  const now = useNow()
+  const { source, title, publishedAt } = article
+  const sourceLabel = `${source.name}, ${strings.leanings.buckets[getLeaningBucket(source.leaning)]}`
+  const sourceContent = (
+    <>
+      <LeaningBadge leaning={source.leaning} />
+      <Text variant="captionStrong" color="textSecondary" numberOfLines={1} style={styles.name}>
+        {source.name}
+      </Text>
+    </>
+  )
+
+  return (
+    <View>
+      <View style={styles.header}>
+        {onSourcePress ? (
+          <Touchable
+            aria-label={strings.articleRow.aboutSource(sourceLabel)}
+            onPress={() => onSourcePress()}
+            style={styles.source}
+          >
+            {sourceContent}
+          </Touchable>
+        ) : (
+          <View aria-hidden style={[styles.source, styles.inert]}>
+            {sourceContent}
+          </View>
+        )}
+        <View aria-hidden style={styles.inert}>
+          <Text variant="caption" color="textSecondary">
+            {formatShortRelativeTime(publishedAt, now)}
+          </Text>
+        </View>
+      </View>
+      <Touchable
+        aria-label={`${title}, ${sourceLabel}, ${formatRelativeTime(publishedAt, now)}`}
+        accessibilityHint={summary ?? undefined}
+        onPress={() => onPress()}
+        style={styles.body}
+      >
+        <Text variant="rowTitle">{title}</Text>
+        {summary ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            {summary}
+          </Text>
+        ) : null}
+      </Touchable>
+    </View>
+  )
+}
+
+const useStyles = makeStyles(({ sizes, spacing }) => ({
+  header: {
+    zIndex: 1,
+    pointerEvents: 'box-none',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  source: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+  inert: { pointerEvents: 'none' },
+  // The body extends beneath the header, so the whole row opens the article and no buttons nest.
+  body: {
+    gap: spacing.xs,
+    marginTop: -sizes.touchTarget,
+    paddingTop: sizes.touchTarget - 6,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+}))

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { renderWithTheme } from '../../tests/renderWithTheme'
+import { ConfirmationSheet } from './ConfirmationSheet'
+
+function renderSheet({ busy }) {
+  const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() }
+  renderWithTheme(
+    <ConfirmationSheet
+      visible
+      title="Silinsin mi?"
+      message="Geri alınamaz."
+      confirmLabel="Sil"
+      busy={busy}
+      {...callbacks}
+    />,
+  )
+  return callbacks
+}
+
+test('the confirm button confirms', () => {
+  const { onConfirm } = renderSheet({ busy: false })
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sil' }))
+
+  expect(onConfirm).toHaveBeenCalledTimes(1)
+})
+
+test("Android's back button cancels", () => {
+  const { onCancel } = renderSheet({ busy: false })
+
+  fireEvent(screen.getByText('Silinsin mi?'), 'requestClose')
+
+  expect(onCancel).toHaveBeenCalledTimes(1)
+})
+
+test('a request in flight cannot be confirmed again', () => {
+  renderSheet({ busy: true })
+
+  expect(screen.getByRole('button', { name: 'Sil', busy: true })).toBeDisabled()
+})
+
+test('the backdrop does not cancel a request in flight', () => {
+  const { onCancel } = renderSheet({ busy: true })
+
+  fireEvent.press(screen.getByRole('button', { name: 'Kapat' }))
+
+  expect(onCancel).not.toHaveBeenCalled()
+})

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import { strings } from '../i18n/tr'
+import { ErrorBanner } from './Banner'
+import { Button } from './Button'
+import { Sheet } from './Sheet'
+import { Text } from './Text'
+
+interface ConfirmationSheetProps {
+  visible: boolean
+  title: string
+  message: string
+  confirmLabel: string
+  cancelLabel?: string
+  onConfirm: () => void
+  onCancel: () => void
+  destructive?: boolean
+  busy?: boolean
+  error?: string
+  /** A preview of the result, shown above the message. */
+  children?: ReactNode
+}
+
+export function ConfirmationSheet({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = strings.actions.cancel,
+  onConfirm,
+  onCancel,
+  destructive,
+  busy,
+  error,
+  children,
+}: ConfirmationSheetProps) {
+  // A confirmed request cannot be withdrawn, so the sheet stays open to show its result.
+  function cancelUnlessBusy() {
+    if (!busy) onCancel()
+  }
+
+  return (
+    <Sheet visible={visible} title={title} onClose={cancelUnlessBusy}>
+      {children}
+      <Text color="textSecondary">{message}</Text>
+      {error ? <ErrorBanner message={error} /> : null}
+      <Button
+        label={confirmLabel}
+        variant={destructive ? 'destructive' : 'primary'}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="text" disabled={busy} onPress={onCancel} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,79 @@
+import { makeStyles } from '@rneui/themed'
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native'
+import Animated, { SlideInDown } from 'react-native-reanimated'
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context'
+import { strings } from '../i18n/tr'
+import { Text } from './Text'
+
+// Reanimated skips layout animations when the system reduces motion.
+const ENTERING_ANIMATION = SlideInDown.duration(240)
+
+interface SheetProps {
+  visible: boolean
+  /** Called by the backdrop, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void
+  title?: string
+  children: ReactNode
+}
+
+export function Sheet({ visible, onClose, title, children }: SheetProps) {
+  const styles = useStyles(useSafeAreaInsets())
+  return (
+    <Modal
+      visible={visible}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim} onAccessibilityEscape={onClose}>
+        <Pressable
+          role="button"
+          aria-label={strings.actions.close}
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+        <Animated.View entering={ENTERING_ANIMATION} style={styles.sheet}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {title ? (
+              <Text variant="headline" role="heading">
+                {title}
+              </Text>
+            ) : null}
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const useStyles = makeStyles(({ colors, radii, sizes, spacing }, insets: EdgeInsets) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  // The backdrop receives the initial focus, which must not draw an outline around the screen.
+  backdrop: {
+    flexGrow: 1,
+    minHeight: insets.top + sizes.touchTarget,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  sheet: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.cardBackground,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingTop: spacing.xl,
+    paddingBottom: insets.bottom + spacing.lg,
+  },
+}))
