@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router'
+import { AppThemeProvider } from '../components/AppThemeProvider'
+import { RefusalSnackbar } from '../components/RefusalSnackbar'
+import { SnackbarProvider } from '../components/Snackbar'
+import { useAppSelector } from '../store/hooks'
+import { selectIsOnboarded } from '../store/profileSlice'
+
+// Keeps the tabs underneath a screen that a link opens.
+export const unstable_settings = { anchor: '(tabs)' }
+
+export default function RootLayout() {
+  const isOnboarded = useAppSelector(selectIsOnboarded)
+  return (
+    <AppThemeProvider>
+      <SnackbarProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={isOnboarded}>
+            <Stack.Screen name="(tabs)" />
+          </Stack.Protected>
+        </Stack>
+        <RefusalSnackbar />
+      </SnackbarProvider>
+    </AppThemeProvider>
+  )
+}
