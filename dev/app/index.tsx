@@ -1,0 +1,41 @@
+import { App } from '@yelpaze/app/src/App'
+import { ArticleView } from '@yelpaze/app/src/lib/services/ArticleView'
+import { secureStorage } from '@yelpaze/app/src/lib/services/secureStorage'
+import { shareLink } from '@yelpaze/app/src/lib/services/shareLink'
+import { TimePicker } from '@yelpaze/app/src/lib/services/TimePicker'
+import type { Services } from '@yelpaze/app/src/lib/services/types'
+import { registerRootComponent } from 'expo'
+import Constants from 'expo-constants'
+import { Platform } from 'react-native'
+import { browserServices } from './browserServices'
+import { startFakePushGateway } from './fakePushGateway'
+import { NotificationOverlay, showNotification } from './NotificationOverlay'
+
+const isBrowser = Platform.OS === 'web'
+
+/** The API runs on the machine that serves this bundle. */
+function getApiBaseUrl(): string {
+  const bundleHost = isBrowser ? location.host : (Constants.expoConfig?.hostUri ?? 'localhost')
+  const { hostname } = new URL(`http://${bundleHost}`)
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`
+}
+
+const apiBaseUrl = getApiBaseUrl()
+
+const services: Services = {
+  apiBaseUrl,
+  contactEmail: 'iletisim@yelpaze.example',
+  pushGateway: startFakePushGateway(apiBaseUrl, showNotification),
+  ...(isBrowser ? browserServices : { secureStorage, shareLink, ArticleView, TimePicker }),
+}
+
+function Root() {
+  return (
+    <>
+      <App services={services} />
+      <NotificationOverlay />
+    </>
+  )
+}
+
+registerRootComponent(Root)
