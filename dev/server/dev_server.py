@@ -66,11 +66,8 @@ def _configure_logging() -> None:
 
 
 def _load_dev_settings(default_database_name: str) -> Settings:
-    defaults = {
-        "DATABASE_URL": f"{DEFAULT_SERVER_URL}/{default_database_name}",
-        "SIGNING_KEY": DEV_SIGNING_KEY,
-    }
-    os.environ.update({name: os.environ.get(name) or value for name, value in defaults.items()})
+    os.environ.setdefault("DATABASE_URL", f"{DEFAULT_SERVER_URL}/{default_database_name}")
+    os.environ.setdefault("SIGNING_KEY", DEV_SIGNING_KEY)
     return load_settings()
 
 
