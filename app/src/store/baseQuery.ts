@@ -4,7 +4,7 @@ import { toApiError, type ApiError } from '../lib/api/apiError'
 import { selectIsEditor, signOutEditor } from './editorSessionSlice'
 import type { PendingActionKind } from './pendingActions'
 import { sendAfterDelivery } from './queueDelivery'
-import type { AppDispatch, AppThunk } from './types'
+import type { AppThunk } from './types'
 
 interface EndpointOptions {
   usesEditorToken?: boolean
@@ -37,12 +37,11 @@ function sendEndpointRequest(
 
 export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, EndpointOptions> = async (
   request,
-  queryApi,
+  { dispatch },
   options,
 ) => {
-  const dispatch: AppDispatch = queryApi.dispatch
   try {
-    return { data: await dispatch(sendEndpointRequest(request, options)) }
+    return { data: await dispatch<Promise<unknown>>(sendEndpointRequest(request, options)) }
   } catch (error) {
     return { error: toApiError(error) }
   }

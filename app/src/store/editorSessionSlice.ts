@@ -5,7 +5,7 @@ import { localDataReset } from './sharedActions'
 import type { AppThunk, RootState } from './types'
 
 /** `expired` follows a 401 and `forbidden` a 403. */
-export type EditorSessionStatus = 'signedIn' | 'signedOut' | 'expired' | 'forbidden'
+type EditorSessionStatus = 'signedIn' | 'signedOut' | 'expired' | 'forbidden'
 
 const initialState: { status: EditorSessionStatus } = { status: 'signedOut' }
 

@@ -7,7 +7,7 @@ import { localDataReset, storyMerged } from './sharedActions'
 import { deduplicateById, PAGE_SIZE } from './storyLists'
 import type { AppDispatch, AppThunk } from './types'
 
-export interface FeedState {
+interface FeedState {
   stories: StoryCard[]
   /** When the first page was fetched, in epoch milliseconds. */
   fetchedAt: number | null

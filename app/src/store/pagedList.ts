@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { useEffect, useMemo, useRef } from 'react'
 import type { ApiError } from '../lib/api/apiError'
 import { getQueryError, useRefresh, type QueryResult } from './resource'
 import { deduplicateById } from './storyLists'
@@ -46,6 +46,20 @@ export function usePagedQuery<Item extends { id: string }>(
     await fetchFirstPage()
   })
 
+  const hasFailedNextPage = useRef(false)
+
+  function loadNextPage(): void {
+    if (!query.hasNextPage || query.isFetching) return
+    hasFailedNextPage.current = false
+    query.fetchNextPage()
+  }
+
+  // Reloading a failed query fetches only its cached pages, so the failed page has to follow.
+  useEffect(() => {
+    if (query.isFetchNextPageError) hasFailedNextPage.current = true
+    else if (hasFailedNextPage.current && !error) loadNextPage()
+  })
+
   return {
     ...refreshState,
     items,
@@ -55,8 +69,6 @@ export function usePagedQuery<Item extends { id: string }>(
     hasNextPage: query.hasNextPage,
     firstPageError: query.isFetchNextPageError ? null : error,
     nextPageError: query.isFetchNextPageError ? error : null,
-    loadNextPage() {
-      if (query.hasNextPage && !query.isFetching) query.fetchNextPage()
-    },
+    loadNextPage,
   }
 }

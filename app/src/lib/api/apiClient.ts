@@ -1,4 +1,4 @@
-import { create, type AxiosRequestConfig } from 'axios'
+import { AxiosError, create, type AxiosRequestConfig } from 'axios'
 import type { Services } from '../services/types'
 import { toApiError } from './apiError'
 import { createReaderSession } from './readerSession'
@@ -35,6 +35,10 @@ export function createApiClient(options: ApiClientOptions) {
         headers,
         signal: abortController.signal,
       })
+      // The API sends JSON or nothing, so text is from a captive portal or a proxy.
+      if (typeof response.data === 'string' && response.data !== '') {
+        throw new AxiosError('The response body is not JSON', AxiosError.ERR_NETWORK)
+      }
       onReachabilityResult(true)
       return response.data
     } catch (error) {
