@@ -6,7 +6,7 @@ from sqlalchemy import delete, select, update
 
 from tests.factories import create_rss_feed, create_source
 from tests.rss_documents import build_item, build_rss
-from yelpaze.ingestion import polling
+from yelpaze.ingestion import polling, polling_state
 from yelpaze.ingestion.pipeline import store_articles
 from yelpaze.ingestion.rss_fetcher import RssFetcher
 from yelpaze.models import Article, RssFeed, Source
@@ -232,7 +232,7 @@ def test_storage_error_rolls_back_only_its_own_rss_feed(
         if arguments["rss_category"] == "sports":
             raise RuntimeError
 
-    monkeypatch.setattr(polling, "store_articles", store_then_fail_for_sports)
+    monkeypatch.setattr(polling_state, "store_articles", store_then_fail_for_sports)
     sports_document = build_rss(build_item(link="/spor/2"))
     sports_url = http_server.add_response("/spor", sports_document, headers=NEW_VALIDATORS)
     add_rss_feed(sports_url, category="sports")

@@ -91,3 +91,11 @@ def test_tracking_pixel_is_skipped(pixel):
     article = parse_item(f'<description><![CDATA[{pixel}<img src="/vapur.jpg">]]></description>')
 
     assert article.image_url == IMAGE_URL
+
+
+def test_image_at_the_end_of_a_long_body_is_found():
+    body = "<p>Yol açık.</p>" * 3000 + '<img src="/vapur.jpg">'
+
+    article = parse_item(f"<content:encoded><![CDATA[{body}]]></content:encoded>")
+
+    assert article.image_url == IMAGE_URL

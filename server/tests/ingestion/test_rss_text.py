@@ -64,6 +64,12 @@ def test_long_summary_is_cut_at_a_word():
     assert parse_summary("iskele, " * 100) == "iskele, " * 36 + "iskele…"
 
 
+def test_tag_cut_by_the_markup_limit_does_not_become_text():
+    assert (
+        parse_summary(f'Yol açık.<img src="data:image/png;base64,{"A" * 50_000}">') == "Yol açık."
+    )
+
+
 def test_block_tags_separate_words():
     assert parse_summary("<h4>Sis</h4>dağıldı.<br>Yol<p>açık.</p>") == "Sis dağıldı. Yol açık."
 

@@ -6,10 +6,10 @@ from collections.abc import Iterator, Mapping
 from bs4 import BeautifulSoup
 from feedparser import FeedParserDict
 
-from yelpaze.ingestion.rss_text import MAX_MARKUP_LENGTH
 from yelpaze.ingestion.rss_urls import is_url_reference, resolve_url
 
 MIN_IMAGE_SIZE_PIXELS = 50
+MAX_IMG_TAG_COUNT = 10
 
 CUSTOM_ELEMENT_NAME_PATTERN = re.compile(r"image|img|thumb|photo|picture|resim|foto|gorsel")
 NON_IMAGE_EXTENSION_PATTERN = re.compile(r"\.(?:m3u8|m4a|mov|mp3|mp4|pdf|webm)(?:\?|$)", re.I)
@@ -38,7 +38,7 @@ def _iterate_image_references(entry: FeedParserDict, markups: list[str]) -> Iter
     yield from _list_custom_references(entry)
     yield from _list_media_references(entry.get("media_thumbnail", []))
     for markup in markups:
-        yield from _iterate_img_references(markup[:MAX_MARKUP_LENGTH])
+        yield from _iterate_img_references(markup)
 
 
 def _list_media_references(elements: list[Mapping[str, str]]) -> list[str]:
@@ -61,7 +61,7 @@ def _list_custom_references(entry: FeedParserDict) -> list[str]:
 
 def _iterate_img_references(markup: str) -> Iterator[str]:
     # Parsing the rest of an article's body would take longer than all else in its item.
-    img_markup = "".join(IMG_TAG_PATTERN.findall(markup))
+    img_markup = "".join(IMG_TAG_PATTERN.findall(markup)[:MAX_IMG_TAG_COUNT])
     if not img_markup:
         return
     for tag in BeautifulSoup(img_markup, "html.parser").find_all():

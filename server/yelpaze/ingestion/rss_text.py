@@ -9,7 +9,7 @@ from bs4 import BeautifulSoup
 MAX_TITLE_LENGTH = 300
 MAX_SUMMARY_LENGTH = 300
 # Some outlets send the whole article. Only its start can end up in a summary.
-MAX_MARKUP_LENGTH = 20_000
+MAX_MARKUP_LENGTH = 8_000
 # Room for a date and an outlet's name after a repeated title.
 MAX_BYLINE_LENGTH = 40
 MAX_ESCAPE_DEPTH = 3
@@ -22,6 +22,7 @@ HTML_PATTERN = re.compile(r"</[a-z][\w:]*\s*>|<(?:br|div|hr|img|p)[\s/>]|<a\s+hr
 BLOCK_BOUNDARY_PATTERN = re.compile(
     r"</?(?:article|blockquote|br|div|figure|h[1-6]|header|hr|li|p|section|td|th)\b", re.I
 )
+UNFINISHED_TAG_PATTERN = re.compile(r"<[^<>]*$")
 # Delimiters of an escaped CDATA or conditional section; html.parser rejects a stray one.
 MARKED_SECTION_PATTERN = re.compile(r"<!\[(?:CDATA\[|[^<>\]]*\]>)?|\]\]>")
 # The semicolon is required: html.unescape alone reads "Faiz&para" as "Faiz¶".
@@ -74,13 +75,19 @@ def remove_unprintable_characters(text: str) -> str:
 
 
 def _extract_paragraphs(markup: str) -> list[str]:
-    text = markup[:MAX_MARKUP_LENGTH]
+    text = _truncate_markup(markup)
     for _ in range(MAX_ESCAPE_DEPTH):
         text = MARKED_SECTION_PATTERN.sub(" ", text)
         text = _strip_tags(text) if HTML_PATTERN.search(text) else _decode_entities(text)
     text = unicodedata.normalize("NFC", remove_unprintable_characters(text))
     paragraphs = (" ".join(paragraph.split()) for paragraph in text.split(PARAGRAPH_SEPARATOR))
     return [paragraph for paragraph in paragraphs if paragraph]
+
+
+def _truncate_markup(markup: str) -> str:
+    if len(markup) <= MAX_MARKUP_LENGTH:
+        return markup
+    return UNFINISHED_TAG_PATTERN.sub("", markup[:MAX_MARKUP_LENGTH])
 
 
 def _strip_tags(markup: str) -> str:
