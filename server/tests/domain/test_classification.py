@@ -76,6 +76,18 @@ def test_foreign_official_abroad_is_world():
     assert classify_story([article]) is Category.WORLD
 
 
+@pytest.mark.parametrize(
+    ("title", "expected_category"),
+    [
+        ("Norveç'te cinayet zanlısı tutuklandı", Category.WORLD),
+        ("Norveç'te tutuklanan cinayet zanlısı Türkiye'ye getirildi", Category.AGENDA),
+        ("Sudan çıkarılan kasa için iki zanlı tutuklandı", Category.AGENDA),
+    ],
+)
+def test_crime_is_world_news_only_without_domestic_connection(title, expected_category):
+    assert classify_story([build_story_article(title)]) is expected_category
+
+
 def test_majority_of_articles_outweighs_one_misfiled_article():
     articles = [
         build_story_article("Beklenen gün geldi", rss_category=category)

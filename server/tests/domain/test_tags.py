@@ -106,6 +106,42 @@ def test_place_is_distinguished_from_ordinary_word(title, expected_labels):
     assert extract_labels(build_two_sources(title)) == expected_labels
 
 
+def test_acronym_counts_towards_unlisted_long_name():
+    articles = [
+        build_story_article("TMD yeni başkanını seçti"),
+        build_story_article("Türk Matematik Derneği yeni başkanını seçti"),
+    ]
+
+    assert extract_labels(articles) == ["Türk Matematik Derneği"]
+
+
+def test_surname_that_is_also_a_province_stays_in_the_name():
+    assert extract_labels(build_two_sources("Vali Ali Aydın'dan açıklama")) == ["Ali Aydın"]
+
+
+def test_club_is_tagged_without_its_sponsor():
+    assert extract_labels(build_two_sources("Örnek Sigorta Sinopspor kazandı")) == ["Sinopspor"]
+
+
+def test_fragment_of_listed_name_is_not_a_second_tag():
+    articles = build_two_sources("Enerji Piyasası Düzenleme Kurumu rapor yayımladı")
+
+    assert extract_labels(articles) == ["EPDK"]
+
+
+def test_topic_in_one_title_of_many_is_not_a_tag():
+    articles = [build_story_article("Bilet ucuzladı", "Vergi de dahil.") for _ in range(5)]
+    articles.append(build_story_article("Bilet vergi dahil ucuzladı"))
+
+    assert extract_labels(articles) == []
+
+
+def test_municipal_council_is_not_tagged_as_parliament():
+    articles = build_two_sources("İstanbul Büyükşehir Belediyesi (İBB) Meclisi toplandı")
+
+    assert extract_labels(articles) == ["İBB"]
+
+
 def test_district_is_tagged_with_its_province():
     articles = build_two_sources("İzmir'in Foça ilçesine yeni iskele yapıldı")
 

@@ -8,7 +8,7 @@ from urllib.parse import unquote, urlsplit
 
 from yelpaze.domain.articles import StoryArticle
 from yelpaze.domain.categories import Category
-from yelpaze.domain.known_names import FOREIGN_PLACES, PROVINCES
+from yelpaze.domain.known_names import AMBIGUOUS_SPELLINGS, FOREIGN_PLACES, PROVINCES
 from yelpaze.domain.turkish import create_slug
 from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, PhraseMatcher, load_vocabulary
 
@@ -22,7 +22,8 @@ WEAK_KEYWORD_WEIGHT = 1
 
 # A foreign official's title is preceded by the country's name, so it does not start the text.
 TURKISH_OFFICIAL_PATTERN = re.compile(
-    r"(Cumhurbaşkanı|Başkan|Bakan|Dışişleri|Mill[iî] Savunma|MSB|TBMM|İletişim Başkanı)\b"
+    r"(Cumhurbaşkanı|Başkan|Bakan|Dışişleri|Mill[iî] Savunma|MSB|TBMM|İletişim Başkanı"
+    r"|AKP|CHP|MHP|(AK|DEM|İYİ|YENİ|Yeni) Parti(li)?)\b"
 )
 
 
@@ -42,6 +43,7 @@ def _load_keywords() -> dict[str, tuple[Category, int]]:
         keyword: (category, weight)
         for categories, weight in weighted_categories
         for keyword, category in categories.items()
+        if keyword not in AMBIGUOUS_SPELLINGS
     }
 
 
@@ -84,11 +86,20 @@ def _list_text_evidence(article: StoryArticle) -> list[tuple[Category, int]]:
     """A keyword counts once for the article, and once more if it is in the title."""
     title_keywords = set(KEYWORD_MATCHER.find_phrases(article.title))
     keywords = title_keywords.union(KEYWORD_MATCHER.find_phrases(article.summary or ""))
+    replacements = _find_category_replacements(article, keywords)
     evidence = [KEYWORDS[keyword] for keyword in (*title_keywords, *keywords)]
-    if not any(map(TURKISH_OFFICIAL_PATTERN.match, (article.title, article.summary or ""))):
-        return evidence
-    # What a Turkish official says or does about another country is politics.
-    return [
-        (Category.POLITICS if category is Category.WORLD else category, weight)
-        for category, weight in evidence
-    ]
+    return [(replacements.get(category, category), weight) for category, weight in evidence]
+
+
+def _find_category_replacements(
+    article: StoryArticle, keywords: set[str]
+) -> dict[Category, Category]:
+    texts = (article.title, article.summary or "")
+    if any(map(TURKISH_OFFICIAL_PATTERN.match, texts)):
+        # What a Turkish official says or does about another country is politics.
+        return {Category.WORLD: Category.POLITICS}
+    is_domestic = not PROVINCES.keys().isdisjoint(keywords) or any("Türk" in text for text in texts)
+    if not is_domestic and not FOREIGN_PLACES.keys().isdisjoint(keywords):
+        # A crime, accident or disaster abroad is world news.
+        return {Category.AGENDA: Category.WORLD}
+    return {}

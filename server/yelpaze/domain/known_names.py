@@ -1,6 +1,8 @@
 """Places and organisations that have one label however an outlet spells them."""
 
-from yelpaze.domain.vocabulary import PhraseMatcher, load_vocabulary
+from itertools import combinations
+
+from yelpaze.domain.vocabulary import PhraseMatcher, load_vocabulary, split_words
 
 NAMES = load_vocabulary("names")
 AMBIGUOUS_SPELLINGS = frozenset(NAMES["ambiguous"])
@@ -24,6 +26,16 @@ GENERIC_INSTITUTION_SPELLINGS = frozenset(
     for spelling in STATE_INSTITUTIONS
     if not (spelling[:2].isupper() or spelling.startswith("Türkiye"))
 )
+KNOWN_NAME_FRAGMENTS = frozenset(
+    words[start_index : end_index + 1]
+    for words in map(split_words, LABEL_BY_SPELLING)
+    for start_index, end_index in combinations(range(len(words)), 2)
+)
+
+
+def is_known_name_fragment(label: str) -> bool:
+    """Return whether `label` is two or more consecutive words of a listed name."""
+    return split_words(label) in KNOWN_NAME_FRAGMENTS
 
 
 def find_known_names(text: str) -> list[str]:

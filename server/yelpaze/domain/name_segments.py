@@ -39,12 +39,13 @@ def split_sequence(sequence: str) -> Iterator[Segment]:
         word, role = _parse_token(token)
         if not words and word == "ve":
             continue
-        if not words and role is WordRole.GENERIC_HEAD_NOUN:
+        ends_name = word != token or position == len(tokens)
+        if not words and not ends_name and role is WordRole.GENERIC_HEAD_NOUN:
             # As a first word it is no head noun: "Merkezi Kayıt Kuruluşu".
             role = WordRole.NAME
         if role not in (WordRole.TITLE, WordRole.STOP_WORD):
             words.append(word)
-        if role is not WordRole.NAME or word != token or position == len(tokens):
+        if role is not WordRole.NAME or ends_name:
             if words:
                 yield Segment(tuple(words), token.removeprefix(word), follows_title, role)
             words = []

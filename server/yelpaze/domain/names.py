@@ -11,29 +11,38 @@ from yelpaze.domain.known_names import (
     KNOWN_NAME_MATCHER,
     LABEL_BY_SPELLING,
     find_known_names,
+    is_known_name_fragment,
 )
 from yelpaze.domain.name_segments import NAME_WORDS, Segment, WordRole, split_sequence
 from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, WORD_CACHE_SIZE
 
 MAX_NAME_WORD_COUNT = 5
 MIN_NAME_LENGTH = 3
+TRAILING_NAMES = (LABEL_BY_SPELLING.keys() - AMBIGUOUS_SPELLINGS) | NAME_WORDS["excluded_names"]
 
 CAPITALIZED_WORD = r"[A-ZÇĞİÖŞÜÂÉ](?<!\w.)\w*(?:[-&]\w+|\.[A-Z]{2,}\b)*(?:['’]\w+)*"
 SEQUENCE_PATTERN = re.compile(
     rf"{CAPITALIZED_WORD}(?: (?:ve |bin |von |van |der |e[dlrsş]-)*{CAPITALIZED_WORD})*"
 )
 LOWERCASE_WORD_PATTERN = re.compile(r" (?!(?:ve|ile|d[ae]|m[ıiuü])\b)[a-zçğıöşü]")
-CONSTITUENCY_PATTERN = re.compile(r" (?!Parti)\w[a-zçğıöşüâ]+ Milletvekili")
+# A person's constituency or posting is not a subject, and a council is not the national Meclis.
+MISLEADING_NAME_PATTERN = re.compile(
+    r" (?!Parti)\w[a-zçğıöşüâ]+ (Milletvekili|Büyükelçisi)"
+    r"|(?<!Millet )(?<!İhracatçılar )Meclisi|Belediye Meclis"
+)
 PLACE_NOUN_PATTERN = re.compile(r" (ilçesi|kenti|şehri|eyaleti|beldesi)")
 LOCATIVE_SUFFIX_PATTERN = re.compile(r"['’]n?[dt][ae](ki)?")
 ACRONYM_OR_BRAND_PATTERN = re.compile(r"^[^-]+[A-ZÇĞİÖŞÜ]|\d|spor$|bank$")
-# Parts of a name that only some outlets write: a leading "Türk", the Arabic article, and the last
-# letter of a Slavic -iy.
-OPTIONAL_PART_PATTERN = re.compile(r"^Türk(iye)? |(?<= )[eE][dlrsş]-|(?<=\w\wi)y\b")
+# Parts of a name that only some outlets write: a leading "Türk", a club's sponsor, the Arabic
+# article, and the last letter of a Slavic -iy.
+OPTIONAL_PART_PATTERN = re.compile(
+    r"^Türk(iye)? |^.+ (?=\w+spor$)|(?<= )[eE][dlrsş]-|(?<=\w\wi)y\b"
+)
 
 
 class NameKind(IntEnum):
-    ENTITY = auto()  # A place or an organisation
+    ENTITY = auto()  # A listed name, or one word that its context shows to be a place or company
+    HEAD_NOUN_PHRASE = auto()  # An unlisted name with a last word such as "Üniversitesi"
     PERSON = auto()  # Two or more words after a title
     UNCLASSIFIED = auto()  # Any other capitalised phrase, acronym or brand
     SINGLE_WORD = auto()  # A surname, or only the first word of a sentence
@@ -50,7 +59,7 @@ def find_names(text: str) -> frozenset[Name]:
     matches = list(SEQUENCE_PATTERN.finditer(text))
     # The underscore is a word of no name, so no name can span two sequences.
     capitalized_text = " _ ".join([match[0] for match in matches])
-    known_labels = find_known_names(CONSTITUENCY_PATTERN.sub("", capitalized_text))
+    known_labels = find_known_names(MISLEADING_NAME_PATTERN.sub(" _", capitalized_text))
     names = {Name(label, NameKind.ENTITY) for label in known_labels}
     if not is_title_case(text):
         for match in matches:
@@ -76,7 +85,7 @@ def _parse_sequence(sequence: str, has_entity_context: bool) -> tuple[Name, ...]
         name
         for segment in split_sequence(sequence)
         for name in _parse_segment(segment, has_entity_context)
-        if _has_name_shape(name.label)
+        if _has_name_shape(name.label) and not is_known_name_fragment(name.label)
     )
 
 
@@ -85,13 +94,13 @@ def _parse_segment(segment: Segment, has_entity_context: bool) -> Iterator[Name]
         yield Name(LABEL_BY_SPELLING[segment.words[0]], NameKind.ENTITY)
     if segment.end_role is WordRole.HEAD_NOUN:
         if _is_unlisted_entity(segment.words):
-            yield Name(" ".join(segment.words), NameKind.ENTITY)
+            yield Name(" ".join(segment.words), NameKind.HEAD_NOUN_PHRASE)
     elif segment.end_role is not WordRole.GENERIC_HEAD_NOUN:
         labels = re.split(r" ve\b ?", " ".join(segment.words))
         if segment.end_role is WordRole.TITLE:
             # The words before a title are part of it, as in "Genel Başkan".
             labels.pop()
-        elif segment.follows_title and segment.words[-1] in LABEL_BY_SPELLING:
+        elif segment.follows_title and segment.words[-1] in TRAILING_NAMES:
             # Without a comma, a known name can follow the person: "Vali Ali Kaya İzmir'de".
             labels[-1] = labels[-1].rpartition(" ")[0]
         for label in labels:
@@ -129,12 +138,12 @@ def _is_unlisted_entity(words: tuple[str, ...]) -> bool:
 
 
 def _has_name_shape(label: str) -> bool:
-    """Reject initials, a word joined to a model code, uppercase subheadings and long phrases."""
+    """Reject initials, a word joined to an acronym, uppercase subheadings and long phrases."""
     words = label.split()
     return (
         len(label) >= MIN_NAME_LENGTH
         and len(words) <= MAX_NAME_WORD_COUNT
         and len(words[-1]) > 1
-        and (len(words) == 1 or not label[-1].isdigit())
+        and (len(words) == 1 or label[-1].islower())
         and sum(word.isalpha() and word.isupper() for word in words) <= 1
     )
