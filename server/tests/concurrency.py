@@ -24,15 +24,17 @@ def map_concurrently(function, items):
         return list(executor.map(call_after_barrier, items))
 
 
-def run_during_transaction(db_session, function):
+def run_during_transaction(db_session, function, last_statement=None):
     """Call `function` while `db_session` has uncommitted changes, and return its result.
 
-    `db_session` commits once `function` waits for one of its locks or has returned. This forces
-    the interleaving in which a missing lock gives a wrong result.
+    Once `function` waits for one of its locks or has returned, `db_session` runs `last_statement`
+    and commits. This forces the interleaving in which a missing lock gives a wrong result.
     """
     with ThreadPoolExecutor(1) as executor:
         future = executor.submit(function)
-        while not future.done() and not db_session.scalar(IS_BLOCKING_QUERY):
-            wait([future], POLL_INTERVAL_SECONDS)
-        db_session.commit()
+        with db_session.get_transaction():
+            while not future.done() and not db_session.scalar(IS_BLOCKING_QUERY):
+                wait([future], POLL_INTERVAL_SECONDS)
+            if last_statement is not None:
+                db_session.execute(last_statement)
         return future.result()

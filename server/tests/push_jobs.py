@@ -17,12 +17,17 @@ def pop_delivery_jobs(session_factory):
         return sorted(db_session.execute(statement), key=lambda job: job.id)
 
 
-def run_delivery_job(session_factory, gateway, job, get_now):
-    notification_id = UUID(job.args["notification_id"])
-    deliver_notification(session_factory, gateway, notification_id, job.args["attempt"], get_now)
+def run_delivery_job(session_factory, gateway, job, now=None):
+    deliver_notification(
+        session_factory,
+        gateway,
+        UUID(job.args["notification_id"]),
+        job.args["attempt"],
+        get_now=lambda: now or datetime.now(UTC),
+    )
 
 
 def run_delivery_jobs(session_factory, gateway, now=None):
     """Run each queued job once. The retries that they queue wait for the next call."""
     for job in pop_delivery_jobs(session_factory):
-        run_delivery_job(session_factory, gateway, job, lambda: now or datetime.now(UTC))
+        run_delivery_job(session_factory, gateway, job, now)

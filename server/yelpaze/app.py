@@ -22,8 +22,9 @@ from yelpaze.api import (
     tags,
     views,
 )
+from yelpaze.api.cache_control import disable_caching
 from yelpaze.api.context import ApiContext, close_db_session
-from yelpaze.api.errors import MAX_BODY_BYTES, register_error_handlers
+from yelpaze.api.errors import MAX_BODY_BYTES, check_query_encoding, register_error_handlers
 from yelpaze.api.json_provider import PydanticJsonProvider
 from yelpaze.api.openapi import complete_openapi_document
 from yelpaze.api.request_log import log_request, start_request_timer
@@ -71,7 +72,9 @@ def create_app(
     # Flask documents this assignment as the way to add WSGI middleware.
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     app.before_request(start_request_timer)
+    app.before_request(check_query_encoding)
     app.after_request(log_request)
+    app.after_request(disable_caching)
     app.teardown_request(close_db_session)
     app.spec_processor(complete_openapi_document)
     Compress(app)

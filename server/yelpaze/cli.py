@@ -5,8 +5,9 @@ from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 
 import click
+from procrastinate.exceptions import ConnectorException
 from sqlalchemy import make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.orm import Session
 
 from yelpaze.config import Settings, load_settings
@@ -32,6 +33,11 @@ def report_errors() -> Iterator[Settings]:
         reason = str(error.orig).splitlines()[0]
         raise click.ClickException(
             f"PostgreSQL at {host} is unavailable; check DATABASE_URL ({reason})"
+        ) from error
+    except (ProgrammingError, ConnectorException) as error:
+        reason = str(error.__cause__).splitlines()[0]
+        raise click.ClickException(
+            f"A query failed ({reason}); run `yelpaze migrate` if the schema is out of date"
         ) from error
 
 

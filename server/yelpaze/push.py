@@ -51,6 +51,8 @@ class RelayPushGateway:
 
     def send(self, device_id: str, title: str, story_id: UUID, *, expires_at: datetime) -> None:
         platform, _, token = device_id.partition(":")
+        if platform not in ("ios", "android") or not token:
+            raise UnregisteredDeviceError("device_id is neither ios:<token> nor android:<token>")
         response = self._post_notification(
             {
                 "notif_id": str(story_id),
@@ -81,16 +83,14 @@ class RelayPushGateway:
                 "collapse_id": str(story_id),
                 "expiration": int(expires_at.timestamp()),
             }
-        if platform == "android":
-            ttl_seconds = max(0, int((expires_at - datetime.now(UTC)).total_seconds()))
-            return {
-                "platform": ANDROID_PLATFORM,
-                "android": {
-                    "ttl": f"{ttl_seconds}s",
-                    "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": str(story_id)},
-                },
-            }
-        raise UnregisteredDeviceError("device_id starts with neither ios: nor android:")
+        ttl_seconds = max(0, int((expires_at - datetime.now(UTC)).total_seconds()))
+        return {
+            "platform": ANDROID_PLATFORM,
+            "android": {
+                "ttl": f"{ttl_seconds}s",
+                "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": str(story_id)},
+            },
+        }
 
     def _post_notification(self, notification: dict[str, object]) -> RelayResponse:
         try:

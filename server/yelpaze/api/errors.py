@@ -1,12 +1,11 @@
 """Turns every failure into an ErrorResponse."""
 
 import logging
-from collections.abc import Mapping
 
-import psycopg
 import sqlalchemy.exc
 from apiflask import APIFlask, HTTPError
-from flask import Response, jsonify
+from flask import Response, jsonify, request
+from procrastinate.exceptions import ConnectorException
 from pydantic import Field
 
 from yelpaze.api.schemas import ResponseSchema
@@ -40,9 +39,11 @@ FRAMEWORK_ERRORS = {
     404: (ErrorCode.NOT_FOUND, "The path does not exist"),
     405: (ErrorCode.METHOD_NOT_ALLOWED, "The path does not support this method"),
     413: (ErrorCode.BODY_TOO_LARGE, f"The request body exceeds {MAX_BODY_BYTES // 1024} KB"),
-    500: (ErrorCode.INTERNAL_ERROR, "The server failed to handle the request"),
 }
 INVALID_REQUEST_ERROR = (ErrorCode.INVALID_INPUT, "The request is invalid")
+
+# A lost connection or a statement timeout; an exhausted pool; a failure to queue a job.
+DATABASE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError, ConnectorException)
 
 logger = logging.getLogger(__name__)
 
@@ -57,12 +58,17 @@ def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(handle_framework_error)
     app.register_error_handler(YelpazeError, handle_refusal)
     app.register_error_handler(RateLimitError, handle_rate_limit)
-    for error_class in (
-        sqlalchemy.exc.OperationalError,
-        sqlalchemy.exc.TimeoutError,
-        psycopg.OperationalError,
-    ):
+    for error_class in DATABASE_ERRORS:
         app.register_error_handler(error_class, handle_database_failure)
+    app.register_error_handler(Exception, handle_unexpected_error)
+
+
+def check_query_encoding() -> None:
+    """Refuse a query string on which `request.args` would raise UnicodeDecodeError."""
+    try:
+        request.query_string.decode()
+    except UnicodeDecodeError as error:
+        raise YelpazeError(ErrorCode.INVALID_INPUT, "The query string is not UTF-8") from error
 
 
 def handle_framework_error(error: HTTPError) -> Response:
@@ -93,7 +99,13 @@ def handle_database_failure(error: Exception) -> Response:
     return _build_response(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable", {})
 
 
-def _build_response(code: ErrorCode, message: str, details: Mapping[str, list[str]]) -> Response:
-    response = jsonify(ErrorResponse(code=code, message=message, details=dict(details)))
+def handle_unexpected_error(error: Exception) -> Response:
+    """Flask's own handler would log the path, which names a story or a tag."""
+    logger.error("Request failed", exc_info=error)
+    return _build_response(ErrorCode.INTERNAL_ERROR, "The server failed to handle the request", {})
+
+
+def _build_response(code: ErrorCode, message: str, details: dict[str, list[str]]) -> Response:
+    response = jsonify(ErrorResponse(code=code, message=message, details=details))
     response.status_code = STATUS_BY_ERROR_CODE[code]
     return response

@@ -8,8 +8,8 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from yelpaze.models import Notification, Story
-from yelpaze.services.jobs import JobName, enqueue_job
 from yelpaze.services.push_audience import count_audience
+from yelpaze.services.push_delivery import enqueue_delivery
 from yelpaze.services.stories import resolve_story
 from yelpaze.services.story_lock import lock_open_story
 from yelpaze.services.story_recomputation import recompute_stories
@@ -44,12 +44,7 @@ def mark_story_important(
     if is_push_configured and not _has_notification(db_session, story.id):
         notification = Notification(id=uuid4(), story_id=story.id, title=title, sent_at=now)
         db_session.add(notification)
-        enqueue_job(
-            db_session,
-            JobName.DELIVER_NOTIFICATION,
-            notification_id=str(notification.id),
-            attempt=1,
-        )
+        enqueue_delivery(db_session, notification.id, attempt=1)
 
 
 def _has_notification(db_session: Session, story_id: UUID) -> bool:

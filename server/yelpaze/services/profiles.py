@@ -1,10 +1,11 @@
 """Reader profiles: settings and followed tags."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import time
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from yelpaze.domain.categories import Category
@@ -40,6 +41,11 @@ def lock_profile(db_session: Session, profile_id: UUID) -> Profile:
     return profile
 
 
+def lock_profiles(db_session: Session, condition: ColumnElement[bool]) -> None:
+    """Lock in id order, so that transactions that lock several profiles cannot deadlock."""
+    db_session.execute(select(Profile.id).where(condition).order_by(Profile.id).with_for_update())
+
+
 def update_profile(db_session: Session, profile_id: UUID, values: ProfileValues) -> Profile:
     if values.push_device_id is not None:
         _release_device_id(db_session, values.push_device_id, profile_id)
@@ -73,11 +79,17 @@ def unfollow_tag(db_session: Session, profile_id: UUID, slug: str) -> None:
     profile.tags = [followed_slug for followed_slug in profile.tags if followed_slug != slug]
 
 
+def delete_device_ids(db_session: Session, device_ids: Collection[str]) -> None:
+    is_owner = Profile.push_device_id.in_(device_ids)
+    lock_profiles(db_session, is_owner)
+    db_session.execute(update(Profile).where(is_owner).values(push_device_id=None))
+
+
 def _release_device_id(db_session: Session, device_id: str, new_owner_id: UUID) -> None:
     """Take `device_id` from any other profile. The lock orders simultaneous claims of it."""
     db_session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(device_id, 0))))
+    is_owner = Profile.push_device_id == device_id
+    lock_profiles(db_session, is_owner | (Profile.id == new_owner_id))
     db_session.execute(
-        update(Profile)
-        .where(Profile.push_device_id == device_id, Profile.id != new_owner_id)
-        .values(push_device_id=None)
+        update(Profile).where(is_owner, Profile.id != new_owner_id).values(push_device_id=None)
     )

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from yelpaze.domain.quiet_hours import QuietHours, is_within_quiet_hours
 from yelpaze.models import Profile, PushDelivery
+from yelpaze.services.profiles import lock_profiles
 
 MAX_DAILY_PUSH_COUNT = 3
 PUSH_CAP_WINDOW = timedelta(hours=24)
@@ -65,7 +66,7 @@ def _reserve_batch(
 ) -> None:
     is_in_batch = Profile.id.in_(profile_ids)
     # The cap is counted in a later statement, which sees what the previous lock holder committed.
-    db_session.execute(select(Profile.id).where(is_in_batch).order_by(Profile.id).with_for_update())
+    lock_profiles(db_session, is_in_batch)
     rows = [
         {"notification_id": notification_id, "device_id": device_id, "reserved_at": now}
         for device_id in find_reachable_devices(db_session, is_in_batch & _is_under_cap(now), now)

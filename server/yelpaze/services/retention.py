@@ -10,7 +10,6 @@ from yelpaze.models import (
     Article,
     PushDelivery,
     RateLimitCounter,
-    SavedStory,
     Source,
     Story,
     StoryStatus,
@@ -18,6 +17,7 @@ from yelpaze.models import (
 )
 from yelpaze.services.analytics import get_analytics_day
 from yelpaze.services.push_audience import PUSH_CAP_WINDOW
+from yelpaze.services.saved_stories import delete_tombstones
 from yelpaze.services.story_lock import lock_stories
 from yelpaze.services.story_recomputation import recompute_stories
 from yelpaze.services.tags import recount_tags
@@ -42,9 +42,9 @@ def archive_old_stories(db_session: Session, now: datetime) -> None:
 
 def delete_expired_data(db_session: Session, now: datetime) -> None:
     cutoff = now - RETENTION_PERIOD
+    delete_tombstones(db_session, received_before=cutoff)
     for statement in (
         delete(ViewEvent).where(ViewEvent.viewed_at < cutoff),
-        delete(SavedStory).where(~SavedStory.is_saved, SavedStory.received_at < cutoff),
         delete(AnalyticsCount).where(AnalyticsCount.day < get_analytics_day(cutoff)),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at < now),
         delete(PushDelivery).where(PushDelivery.reserved_at < now - PUSH_CAP_WINDOW),

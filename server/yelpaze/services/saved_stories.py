@@ -3,9 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Subquery, func, select
+from sqlalchemy import Subquery, delete, func, select
 from sqlalchemy.dialects.postgresql import distinct_on, insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from yelpaze.errors import ErrorCode, YelpazeError
 from yelpaze.models import SavedStory, Story
@@ -59,6 +59,22 @@ def set_story_saved(
     )
 
 
+def delete_tombstones(db_session: Session, received_before: datetime) -> None:
+    """Also delete the saves of merged stories that a tombstone outranks, or they would reappear."""
+    tombstone, unsaved_story = aliased(SavedStory), aliased(Story)
+    db_session.execute(
+        delete(SavedStory).where(
+            ~tombstone.is_saved,
+            tombstone.received_at < received_before,
+            unsaved_story.id == tombstone.story_id,
+            Story.resolved_id == unsaved_story.resolved_id,
+            SavedStory.story_id == Story.id,
+            SavedStory.profile_id == tombstone.profile_id,
+            SavedStory.changed_at <= tombstone.changed_at,
+        )
+    )
+
+
 def _check_saved_limit(db_session: Session, changes: Subquery) -> None:
     saved_count = db_session.execute(select(func.count()).where(changes.c.is_saved)).scalar_one()
     if saved_count >= MAX_SAVED_STORY_COUNT:
@@ -75,6 +91,6 @@ def _select_latest_changes(profile_id: UUID) -> Subquery:
         .join(Story, Story.id == SavedStory.story_id)
         .where(SavedStory.profile_id == profile_id)
         .ext(distinct_on(Story.resolved_id))
-        .order_by(Story.resolved_id, SavedStory.changed_at.desc())
+        .order_by(Story.resolved_id, SavedStory.changed_at.desc(), SavedStory.is_saved)
         .subquery()
     )

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, select
+from sqlalchemy import Executable, Select, select
 from sqlalchemy.orm import Session, contains_eager
 
 from yelpaze.domain.ranking import calculate_radar_score
@@ -60,7 +60,7 @@ def load_story_cards(
 
 def resolve_story_id(db_session: Session, story_id: UUID) -> UUID:
     """Return `story_id`, or the id of the story that it was merged into."""
-    resolved_id = db_session.scalar(select(Story.resolved_id).where(Story.id == story_id))
+    resolved_id = db_session.scalar(_select_resolved_id(story_id))
     if resolved_id is None:
         raise YelpazeError(ErrorCode.NOT_FOUND, f"Story {story_id} does not exist")
     return resolved_id
@@ -71,7 +71,9 @@ def resolve_story(db_session: Session, story_id: UUID) -> Story:
 
 
 def list_visible_articles(db_session: Session, story_id: UUID) -> Sequence[Article]:
-    return db_session.scalars(SELECT_VISIBLE_ARTICLES.where(Article.story_id == story_id)).all()
+    """Resolve `story_id` in the same statement, or a concurrent merge could empty the list."""
+    resolved_id = _select_resolved_id(story_id).correlate(None).scalar_subquery()
+    return db_session.scalars(SELECT_VISIBLE_ARTICLES.where(Article.story_id == resolved_id)).all()
 
 
 def get_story_detail(db_session: Session, story_id: UUID, now: datetime) -> StoryCardRow:
@@ -79,3 +81,7 @@ def get_story_detail(db_session: Session, story_id: UUID, now: datetime) -> Stor
     resolved_id = resolve_story_id(db_session, story_id)
     [card] = load_story_cards(db_session, SELECT_STORY_CARDS.where(Story.id == resolved_id), now)
     return {**card, "articles": list_visible_articles(db_session, resolved_id)}
+
+
+def _select_resolved_id(story_id: UUID) -> Select[UUID]:
+    return select(Story.resolved_id).where(Story.id == story_id)
