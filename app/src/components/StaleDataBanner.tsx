@@ -1,3 +1,4 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native'
 import { strings } from '../i18n/tr'
 import type { ApiError } from '../lib/api/apiError'
 import { useAppSelector } from '../store/hooks'
@@ -5,14 +6,23 @@ import { selectIsOffline } from '../store/statusSlice'
 import { ErrorBanner, OfflineBanner } from './Banner'
 
 interface StaleDataBannerProps {
-  error: ApiError | null
   fetchedAt: number | null
+  error: ApiError | null
   onRetry: () => void
+  style?: StyleProp<ViewStyle>
 }
 
-/** Says why the data beside it may be out of date: no connection, or a failed reload. */
-export function StaleDataBanner({ error, fetchedAt, onRetry }: StaleDataBannerProps) {
+/** Says why the data on screen may be outdated: the app is offline, or a reload failed. */
+export function StaleDataBanner({ fetchedAt, error, onRetry, style }: StaleDataBannerProps) {
   const isOffline = useAppSelector(selectIsOffline)
-  if (isOffline) return <OfflineBanner updatedAt={fetchedAt} />
-  return error && <ErrorBanner message={strings.errors[error.code]} onRetry={onRetry} />
+  if (!isOffline && !error) return null
+  return (
+    <View style={style}>
+      {error && !isOffline ? (
+        <ErrorBanner message={strings.errors[error.code]} onRetry={onRetry} />
+      ) : (
+        <OfflineBanner updatedAt={fetchedAt} />
+      )}
+    </View>
+  )
 }

@@ -5,3 +5,7 @@ export function navigateBack(): void {
   if (router.canGoBack()) router.back()
   else router.replace('/')
 }
+
+export function openStory(storyId: string): void {
+  router.navigate({ pathname: '/story/[storyId]', params: { storyId } })
+}

@@ -1,0 +1,22 @@
+import { memo, type ComponentProps } from 'react'
+import { openStory } from '../lib/navigation'
+import { selectIsStoryRead } from '../store/historySlice'
+import { useAppSelector } from '../store/hooks'
+import { SaveButton } from './SaveButton'
+import { StoryCard } from './StoryCard'
+
+type StoryListItemProps = Omit<ComponentProps<typeof StoryCard>, 'onPress' | 'read' | 'saveButton'>
+
+/** A StoryCard that opens its story. It selects its own state, so a save re-renders no other row. */
+export const StoryListItem = memo(function StoryListItem(props: StoryListItemProps) {
+  const { story, variant } = props
+  const isRead = useAppSelector((state) => selectIsStoryRead(state, story.id))
+  return (
+    <StoryCard
+      {...props}
+      read={isRead}
+      onPress={() => openStory(story.id)}
+      saveButton={<SaveButton story={story} variant={variant === 'large' ? 'regular' : 'plain'} />}
+    />
+  )
+})
