@@ -15,6 +15,8 @@ interface ConfirmationSheetProps {
   onCancel: () => void
   destructive?: boolean
   busy?: boolean
+  /** Disables the confirm button. */
+  disabled?: boolean
   error?: string
   /** A preview of the result, shown above the message. */
   children?: ReactNode
@@ -30,6 +32,7 @@ export function ConfirmationSheet({
   onCancel,
   destructive,
   busy,
+  disabled,
   error,
   children,
 }: ConfirmationSheetProps) {
@@ -47,6 +50,7 @@ export function ConfirmationSheet({
         label={confirmLabel}
         variant={destructive ? 'destructive' : 'primary'}
         busy={busy}
+        disabled={disabled}
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="text" disabled={busy} onPress={onCancel} />

@@ -22,7 +22,8 @@ interface StoryCardProps extends Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   story: Story
-  onPress: () => void
+  /** Omit for a static preview. */
+  onPress?: () => void
   variant?: 'large' | 'compact'
   rank?: number
   read?: boolean
@@ -48,6 +49,7 @@ export function StoryCard({
   const layoutWidth = rank === undefined ? width : width - RANK_COLUMN_WIDTH
   const hasThumbnail = !isLarge && layoutWidth / fontScale >= MIN_THUMBNAIL_LAYOUT_WIDTH
   const image = { imageUrl: story.imageUrl, category: story.category }
+  const Container = onPress ? Touchable : View
   const labelParts = [
     rank !== undefined && strings.storyCard.rank(rank),
     story.headline,
@@ -61,9 +63,10 @@ export function StoryCard({
 
   return (
     <Card padded={false}>
-      <Touchable
+      <Container
+        accessible
         aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => onPress()}
+        onPress={onPress && (() => onPress())}
         {...accessibilityProps}
       >
         {isLarge && <StoryImage {...image} style={styles.cover} />}
@@ -90,7 +93,7 @@ export function StoryCard({
             <LeaningBar counts={story} sourceCount={story.sourceCount} />
           </View>
         </View>
-      </Touchable>
+      </Container>
       {saveButton ? (
         <View style={isLarge ? styles.coverButton : styles.barButton}>{saveButton}</View>
       ) : null}

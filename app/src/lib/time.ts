@@ -16,12 +16,16 @@ export function formatRelativeTime(time: Timestamp, now: Timestamp): string {
 }
 
 /** For example "2 sa". */
-export function formatShortRelativeTime(time: Timestamp, now: Timestamp): string {
+export function formatShortRelativeTime(
+  time: Timestamp,
+  now: Timestamp,
+  labels = strings.time,
+): string {
   const minutes = differenceInMinutes(now, time)
-  if (minutes < 1) return strings.time.justNow
-  if (minutes < minutesInHour) return strings.time.minutes(minutes)
-  if (minutes < minutesInDay) return strings.time.hours(Math.floor(minutes / minutesInHour))
-  return strings.time.days(Math.floor(minutes / minutesInDay))
+  if (minutes < 1) return labels.justNow
+  if (minutes < minutesInHour) return labels.minutes(minutes)
+  if (minutes < minutesInDay) return labels.hours(Math.floor(minutes / minutesInHour))
+  return labels.days(Math.floor(minutes / minutesInDay))
 }
 
 /** For example "4 Ocak 2027", in the phone's time zone. */
