@@ -142,6 +142,13 @@ def test_municipal_council_is_not_tagged_as_parliament():
     assert extract_labels(articles) == ["İBB"]
 
 
+def test_neighbourhood_after_district_counts_towards_district():
+    articles = build_two_sources("Kadıköy'de iskele açıldı", "Kadıköy Moda'da tören yapıldı.")
+    articles.append(build_story_article("Kadıköy Moda'da iskele açıldı"))
+
+    assert extract_labels(articles) == ["Kadıköy"]
+
+
 def test_district_is_tagged_with_its_province():
     articles = build_two_sources("İzmir'in Foça ilçesine yeni iskele yapıldı")
 

@@ -15,15 +15,15 @@ def _map_spellings_to_labels(entries: list[str]) -> dict[str, str]:
 
 PROVINCES = _map_spellings_to_labels(NAMES["provinces"])
 FOREIGN_PLACES = _map_spellings_to_labels(NAMES["foreign_places"])
-STATE_INSTITUTIONS = _map_spellings_to_labels(NAMES["state_institutions"])
+DOMESTIC_INSTITUTIONS = _map_spellings_to_labels(NAMES["domestic_institutions"])
 ORGANIZATIONS = _map_spellings_to_labels(NAMES["organizations"])
-LABEL_BY_SPELLING = PROVINCES | FOREIGN_PLACES | STATE_INSTITUTIONS | ORGANIZATIONS
+LABEL_BY_SPELLING = PROVINCES | FOREIGN_PLACES | DOMESTIC_INSTITUTIONS | ORGANIZATIONS
 KNOWN_NAME_MATCHER = PhraseMatcher(
     spelling for spelling in LABEL_BY_SPELLING if spelling not in AMBIGUOUS_SPELLINGS
 )
 GENERIC_INSTITUTION_SPELLINGS = frozenset(
     spelling
-    for spelling in STATE_INSTITUTIONS
+    for spelling in DOMESTIC_INSTITUTIONS
     if not (spelling[:2].isupper() or spelling.startswith("Türkiye"))
 )
 KNOWN_NAME_FRAGMENTS = frozenset(

@@ -11,16 +11,20 @@ MIN_FULL_NAME_SOURCE_COUNT = 2
 
 def map_name_variants(names_by_source: Mapping[UUID, set[Name]]) -> dict[str, str]:
     """Map each surname, acronym and other variant of a name to the story's full name for it."""
-    return _map_acronyms(names_by_source) | _map_name_endings(_rank_full_names(names_by_source))
+    names = {name for source_names in names_by_source.values() for name in source_names}
+    name_endings = _map_name_endings(_rank_full_names(names_by_source))
+    return _map_acronyms(names) | name_endings | _map_joined_places(names)
 
 
-def _map_acronyms(names_by_source: Mapping[UUID, set[Name]]) -> dict[str, str]:
-    labels = sorted(
-        name.label
-        for names in names_by_source.values()
-        for name in names
-        if name.kind is NameKind.HEAD_NOUN_PHRASE
-    )
+def _map_joined_places(names: set[Name]) -> dict[str, str]:
+    """Map a district with its neighbourhood, as in "Kadıköy Moda'da", to the district."""
+    entity_labels = {name.label for name in names if name.kind is NameKind.ENTITY}
+    labels = {name.label for name in names if name.kind is NameKind.UNCLASSIFIED}
+    return {label: label.split()[0] for label in labels if label.split()[0] in entity_labels}
+
+
+def _map_acronyms(names: set[Name]) -> dict[str, str]:
+    labels = sorted(name.label for name in names if name.kind is NameKind.HEAD_NOUN_PHRASE)
     return {"".join(word[0] for word in label.split()): label for label in labels}
 
 

@@ -28,7 +28,7 @@ LOWERCASE_WORD_PATTERN = re.compile(r" (?!(?:ve|ile|d[ae]|m[ıiuü])\b)[a-zçğ�
 # A person's constituency or posting is not a subject, and a council is not the national Meclis.
 MISLEADING_NAME_PATTERN = re.compile(
     r" (?!Parti)\w[a-zçğıöşüâ]+ (Milletvekili|Büyükelçisi)"
-    r"|(?<!Millet )(?<!İhracatçılar )Meclisi|Belediye Meclis"
+    r"|(?<!Millet )(?<!İhracatçılar )Meclisi|Belediye Meclis|Meclis Üye"
 )
 PLACE_NOUN_PATTERN = re.compile(r" (ilçesi|kenti|şehri|eyaleti|beldesi)")
 LOCATIVE_SUFFIX_PATTERN = re.compile(r"['’]n?[dt][ae](ki)?")

@@ -50,9 +50,8 @@ def clean_title(title: str) -> str:
         name.kind is NameKind.SINGLE_WORD for name in find_names(statement)
     )
     splits_quotation = len(QUOTATION_MARK_PATTERN.findall(statement)) % 2 == 1
-    if len(statement.split()) >= MIN_HEADLINE_WORD_COUNT and not (
-        loses_subject or splits_quotation
-    ):
+    is_too_short = len(statement.split()) < MIN_HEADLINE_WORD_COUNT
+    if not (loses_subject or splits_quotation or is_too_short):
         text = statement
     return text.rstrip(TRAILING_PUNCTUATION).lstrip() or title
 
