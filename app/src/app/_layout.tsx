@@ -16,6 +16,10 @@ export default function RootLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={isOnboarded}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="category/[category]" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isOnboarded}>
+            <Stack.Screen name="onboarding" />
           </Stack.Protected>
         </Stack>
         <RefusalSnackbar />

@@ -3,6 +3,8 @@ import { Tabs } from 'expo-router/js-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '../../components/Icon'
 import { strings } from '../../i18n/tr'
+import { useAppSelector } from '../../store/hooks'
+import { selectFeedMode } from '../../store/profileSlice'
 
 const TABS = [
   { name: 'index', title: strings.tabs.feed, icon: 'newspaper' },
@@ -14,6 +16,7 @@ const TABS = [
 export default function TabsLayout() {
   const styles = useStyles(useSafeAreaInsets().bottom)
   const { colors, typography } = useTheme().theme
+  const isCardsMode = useAppSelector(selectFeedMode) === 'cards'
   return (
     <Tabs
       screenOptions={{
@@ -23,7 +26,6 @@ export default function TabsLayout() {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.tabLabel,
-        tabBarStyle: styles.tabBar,
       }}
     >
       {TABS.map(({ name, title, icon }) => (
@@ -33,6 +35,7 @@ export default function TabsLayout() {
           options={{
             title,
             tabBarAccessibilityLabel: title,
+            tabBarStyle: name === 'index' && isCardsMode ? styles.hidden : styles.tabBar,
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}
@@ -49,4 +52,5 @@ export default function TabsLayout() {
 
 const useStyles = makeStyles(({ sizes }, bottomInset: number) => ({
   tabBar: { height: sizes.tabBar + bottomInset, paddingTop: 2, elevation: 0 },
+  hidden: { display: 'none' },
 }))

@@ -32,7 +32,7 @@ export const feed = {
     notifications: {
       title: 'Önemli gelişmeleri\nkaçırma.',
       message: 'Yalnızca gerçekten önemli bir şey olduğunda haber veririz.',
-      exampleMessage: 'Kuvvetli fırtına uyarısı: deniz seferleri iptal edildi',
+      exampleMessage: 'Önemli bir gelişme olduğunda bildirimin böyle görünecek.',
       dailyLimit: 'Günde en fazla 3 bildirim',
       quietHours: 'Sessiz saatleri sen belirlersin',
       allow: 'Bildirimleri aç',
@@ -58,10 +58,11 @@ export const feed = {
     compare: 'Kaynakları karşılaştır',
     previous: 'Önceki haber',
     next: 'Sonraki haber',
+    gestureHint: '↑ Sonraki haber   ·   → Kaydet',
+    nextPageFailed: 'Sonraki haberler yüklenemedi',
     end: {
       message: 'Akışındaki bütün haberleri gördün.',
       refresh: 'Akışı yenile',
-      openList: 'Listeye dön',
     },
   },
 

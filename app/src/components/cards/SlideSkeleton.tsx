@@ -1,0 +1,29 @@
+import { makeStyles } from '@rneui/themed'
+import { View } from 'react-native'
+import { strings } from '../../i18n/tr'
+import { Skeleton } from '../Skeleton'
+
+export function SlideSkeleton() {
+  const styles = useStyles()
+  return (
+    <View accessible role="progressbar" aria-label={strings.states.loading} style={styles.fill}>
+      <View style={styles.fill}>
+        <Skeleton height="100%" radius={0} />
+      </View>
+      <View style={styles.lines}>
+        <Skeleton width="40%" height={12} />
+        <Skeleton height={24} />
+        <Skeleton width="75%" height={24} />
+        <Skeleton />
+        <Skeleton width="85%" />
+        <Skeleton height={6} />
+        <Skeleton width="45%" />
+      </View>
+    </View>
+  )
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  fill: { flex: 1 },
+  lines: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+}))

@@ -1,0 +1,17 @@
+import { useIsFocused } from 'expo-router'
+import { useEffect } from 'react'
+import { BackHandler } from 'react-native'
+
+/** Handles Android's back button while the screen is focused. Without `onBack` it is not handled. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const isFocused = useIsFocused()
+
+  useEffect(() => {
+    if (!isFocused || !onBack) return
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack()
+      return true
+    })
+    return () => subscription.remove()
+  }, [isFocused, onBack])
+}
