@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router'
 import { AppThemeProvider } from '../components/AppThemeProvider'
+import { NotificationListener } from '../components/NotificationListener'
 import { RefusalSnackbar } from '../components/RefusalSnackbar'
 import { SnackbarProvider } from '../components/Snackbar'
 import { useAppSelector } from '../store/hooks'
@@ -16,6 +17,10 @@ export default function RootLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={isOnboarded}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="settings/index" />
+            <Stack.Screen name="settings/interests" />
+            <Stack.Screen name="settings/tags" />
+            <Stack.Screen name="settings/privacy" />
             <Stack.Screen name="category/[category]" />
           </Stack.Protected>
           <Stack.Protected guard={!isOnboarded}>
@@ -23,6 +28,7 @@ export default function RootLayout() {
           </Stack.Protected>
         </Stack>
         <RefusalSnackbar />
+        {isOnboarded && <NotificationListener />}
       </SnackbarProvider>
     </AppThemeProvider>
   )

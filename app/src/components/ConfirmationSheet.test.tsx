@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { renderWithTheme } from '../../tests/renderWithTheme'
 import { ConfirmationSheet } from './ConfirmationSheet'
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }))
+
 function renderSheet({ busy }) {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() }
   renderWithTheme(

@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed'
+import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native'
 import Animated, { SlideInDown } from 'react-native-reanimated'
@@ -19,9 +20,11 @@ interface SheetProps {
 
 export function Sheet({ visible, onClose, title, children }: SheetProps) {
   const styles = useStyles(useSafeAreaInsets())
+  // A Modal would otherwise cover the story that a tapped notification opens above its screen.
+  const isScreenFocused = useIsFocused()
   return (
     <Modal
-      visible={visible}
+      visible={visible && isScreenFocused}
       onRequestClose={onClose}
       animationType="fade"
       transparent

@@ -4,7 +4,7 @@ import type { Perspective, SourceList, TagList } from '../lib/api/schema'
 import { api } from './api'
 import { useResource, type Resource } from './resource'
 
-const MIN_TAG_PREFIX_LENGTH = 2
+export const MIN_TAG_PREFIX_LENGTH = 2
 const MAX_TAG_PREFIX_LENGTH = 100
 const SEARCH_DEBOUNCE_MS = 250
 

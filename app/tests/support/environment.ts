@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
 import { act } from '@testing-library/react-native'
-import { AppState } from 'react-native'
+import { AppState, type AppStateStatus } from 'react-native'
 import type { StoryCard, StoryTag } from '../../src/lib/api/schema'
 import type { FeedMode, Settings } from '../../src/store/profileSlice'
 import { buildSettings, getTimeMinutesAgo } from './builders'
@@ -113,10 +113,16 @@ export async function createEnvironment(options: EnvironmentOptions = {}) {
     await advanceTime()
   }
 
-  async function resumeApp(): Promise<void> {
-    act(() => appStateListeners.forEach((listener) => listener('active')))
+  async function setAppState(appState: AppStateStatus): Promise<void> {
+    act(() => appStateListeners.forEach((listener) => listener(appState)))
     await advanceTime()
   }
 
-  return { server, services, setConnected, resumeApp }
+  return {
+    server,
+    services,
+    setConnected,
+    suspendApp: () => setAppState('background'),
+    resumeApp: () => setAppState('active'),
+  }
 }
