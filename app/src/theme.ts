@@ -33,6 +33,7 @@ const lightColors = {
   errorContainer: '#FBE3E5',
   scrim: 'rgba(12, 10, 20, 0.55)',
   shadow: 'rgba(28, 35, 48, 0.16)',
+  imageScrim: '#0C0A14',
   onImage: '#FFFFFF',
 }
 
@@ -70,6 +71,7 @@ const darkColors: Palette = {
   errorContainer: '#40212A',
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.4)',
+  imageScrim: '#0C0A14',
   onImage: '#FFFFFF',
 }
 

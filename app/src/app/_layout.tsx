@@ -17,6 +17,9 @@ export default function RootLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={isOnboarded}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="story/[storyId]" />
+            <Stack.Screen name="reader" />
+            <Stack.Screen name="perspective" />
             <Stack.Screen name="settings/index" />
             <Stack.Screen name="settings/interests" />
             <Stack.Screen name="settings/tags" />

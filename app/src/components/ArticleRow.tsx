@@ -5,6 +5,7 @@ import type { ArticlePreview } from '../lib/api/schema'
 import { getLeaningBucket } from '../lib/leaning'
 import { formatRelativeTime, formatShortRelativeTime } from '../lib/time'
 import { useNow } from '../lib/useNow'
+import { Icon } from './Icon'
 import { LeaningBadge } from './LeaningBadge'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -12,16 +13,23 @@ import { Touchable } from './Touchable'
 interface ArticleRowProps {
   article: ArticlePreview
   summary?: string | null
+  read?: boolean
   onPress: () => void
   /** Makes the badge and the source's name a separate button. */
   onSourcePress?: () => void
 }
 
-export function ArticleRow({ article, summary, onPress, onSourcePress }: ArticleRowProps) {
+export function ArticleRow({ article, summary, read, onPress, onSourcePress }: ArticleRowProps) {
   const styles = useStyles()
   const now = useNow()
   const { source, title, publishedAt } = article
   const sourceLabel = `${source.name}, ${strings.leanings.buckets[getLeaningBucket(source.leaning)]}`
+  const labelParts = [
+    title,
+    sourceLabel,
+    formatRelativeTime(publishedAt, now),
+    read && strings.storyCard.read,
+  ]
   const sourceContent = (
     <>
       <LeaningBadge leaning={source.leaning} />
@@ -47,19 +55,22 @@ export function ArticleRow({ article, summary, onPress, onSourcePress }: Article
             {sourceContent}
           </View>
         )}
-        <View aria-hidden style={styles.inert}>
+        <View aria-hidden style={[styles.status, styles.inert]}>
+          {read && <Icon name="checkmark-circle" size={15} color="primary" />}
           <Text variant="caption" color="textSecondary">
             {formatShortRelativeTime(publishedAt, now)}
           </Text>
         </View>
       </View>
       <Touchable
-        aria-label={`${title}, ${sourceLabel}, ${formatRelativeTime(publishedAt, now)}`}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         accessibilityHint={summary ?? undefined}
         onPress={() => onPress()}
         style={styles.body}
       >
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" color={read ? 'textSecondary' : 'textPrimary'}>
+          {title}
+        </Text>
         {summary ? (
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {summary}
@@ -88,6 +99,7 @@ const useStyles = makeStyles(({ sizes, spacing }) => ({
     gap: spacing.sm,
   },
   name: { flexShrink: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   inert: { pointerEvents: 'none' },
   // The body extends beneath the header, so the whole row opens the article and no buttons nest.
   body: {

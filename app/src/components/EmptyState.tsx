@@ -1,12 +1,14 @@
 import { makeStyles } from '@rneui/themed'
-import type { ComponentProps, ReactNode } from 'react'
+import type { ComponentProps, ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button } from './Button'
+import type { IconName } from './Icon'
 import { IconContainer } from './IconContainer'
 import type { Action } from './InlineAction'
 import { Text } from './Text'
 
-interface EmptyStateProps extends Pick<ComponentProps<typeof IconContainer>, 'icon' | 'tone'> {
+interface EmptyStateProps extends Pick<ComponentProps<typeof IconContainer>, 'tone'> {
+  icon: IconName | ReactElement
   title: string
   message: string
   action?: Action
@@ -27,7 +29,7 @@ export function EmptyState({
   const styles = useStyles()
   return (
     <View style={styles.container}>
-      <IconContainer icon={icon} tone={tone} size={92} />
+      {typeof icon === 'string' ? <IconContainer icon={icon} tone={tone} size={92} /> : icon}
       <Text variant="headline" align="center" role="heading" style={styles.spaced}>
         {title}
       </Text>

@@ -1,13 +1,14 @@
-import { makeStyles, useTheme } from '@rneui/themed'
+import { makeStyles } from '@rneui/themed'
 import { useScrollToTop } from 'expo-router'
 import { useRef, type ReactElement } from 'react'
-import { FlatList, RefreshControl, type ListRenderItem } from 'react-native'
+import { FlatList, type ListRenderItem } from 'react-native'
 import type { PagedList } from '../store/pagedList'
 import { ErrorState } from './ErrorState'
 import { ListFooter } from './ListFooter'
 import { useContentStyle } from './Screen'
 import { StaleDataBanner } from './StaleDataBanner'
 import { StoryListSkeleton } from './StoryListSkeleton'
+import { ThemedRefreshControl } from './ThemedRefreshControl'
 
 const INITIAL_ROW_COUNT = 6
 const NEXT_PAGE_THRESHOLD_VIEWPORTS = 1.5
@@ -32,7 +33,6 @@ export function PagedStoryList<Item extends { id: string }>({
 }: PagedStoryListProps<Item>) {
   const styles = useStyles()
   const contentStyle = useContentStyle()
-  const { colors } = useTheme().theme
   const listRef = useRef<FlatList<Item>>(null)
   useScrollToTop(listRef)
   const hasItems = list.items.length > 0
@@ -65,13 +65,7 @@ export function PagedStoryList<Item extends { id: string }>({
         onEndReached={list.nextPageError ? undefined : list.loadNextPage}
         onEndReachedThreshold={NEXT_PAGE_THRESHOLD_VIEWPORTS}
         refreshControl={
-          <RefreshControl
-            refreshing={list.isRefreshing}
-            onRefresh={list.refresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.cardBackground}
-          />
+          <ThemedRefreshControl refreshing={list.isRefreshing} onRefresh={list.refresh} />
         }
         ListHeaderComponent={header}
         ListEmptyComponent={renderPlaceholder()}

@@ -2,6 +2,7 @@ import type { ColorName } from '../theme'
 import type { StoryCard } from './api/schema'
 
 export const RATED_BUCKETS = ['left', 'centre', 'right'] as const
+export const BUCKETS = [...RATED_BUCKETS, 'unrated'] as const
 
 export type RatedBucket = (typeof RATED_BUCKETS)[number]
 export type Bucket = RatedBucket | 'unrated'

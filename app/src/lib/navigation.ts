@@ -9,3 +9,9 @@ export function navigateBack(): void {
 export function openStory(storyId: string): void {
   router.navigate({ pathname: '/story/[storyId]', params: { storyId } })
 }
+
+/** Shows the feed tab, and closes any screens that are above the tabs. */
+export function navigateToFeed(): void {
+  if (router.canDismiss()) router.dismissAll()
+  router.navigate('/')
+}

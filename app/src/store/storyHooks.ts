@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import type { ArticlePreview, StoryCard, StoryDetail } from '../lib/api/schema'
 import { api } from './api'
 import { useAppDispatch, useAppSelector } from './hooks'
@@ -69,5 +69,9 @@ export function useArticle(
       detail?.articles.find(({ id }) => id === articleId) ??
       selectKnownArticle(state, storyId, articleId),
   )
-  return { ...status, article }
+  // A suggestion leaves the perspective once it is read, possibly before its story has loaded.
+  const [lastArticle, setLastArticle] = useState(article)
+  if (article && article !== lastArticle) setLastArticle(article)
+
+  return { ...status, article: lastArticle?.id === articleId ? lastArticle : undefined }
 }
