@@ -17,6 +17,7 @@ export default function RootLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={isOnboarded}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="editor" />
             <Stack.Screen name="story/[storyId]" />
             <Stack.Screen name="reader" />
             <Stack.Screen name="perspective" />

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react'
 import type { ApiError } from '../lib/api/apiError'
-import { getQueryError, useRefresh, type QueryResult } from './resource'
+import { getQueryError, useRefresh, type QueryResult, type Resource } from './resource'
 import { deduplicateById } from './storyLists'
 
 /** What a list component needs, whichever part of the store supplies the items. */
@@ -19,6 +19,20 @@ export interface PagedList<Item> {
   refresh: () => void
   /** Also retries a failed page. Does nothing during a request or after the last page. */
   loadNextPage: () => void
+}
+
+export function toSinglePageList<Item>(resource: Resource<{ items: Item[] }>): PagedList<Item> {
+  const { data, error, ...status } = resource
+
+  return {
+    ...status,
+    items: data?.items ?? [],
+    isLoadingNextPage: false,
+    hasNextPage: false,
+    firstPageError: error,
+    nextPageError: null,
+    loadNextPage: () => undefined,
+  }
 }
 
 interface InfiniteQueryResult<Item> extends QueryResult<{ pages: { items: Item[] }[] }> {

@@ -2,7 +2,7 @@ import type { Category, StoryCard } from '../lib/api/schema'
 import { api } from './api'
 import { fetchNextFeedPage, refreshFeed } from './feedSlice'
 import { useAppDispatch, useAppSelector } from './hooks'
-import { usePagedQuery, type PagedList } from './pagedList'
+import { toSinglePageList, usePagedQuery, type PagedList } from './pagedList'
 import { useRefresh, useResource } from './resource'
 
 export function useFeed(): PagedList<StoryCard> {
@@ -29,15 +29,5 @@ export function useCategoryFeed(category: Category): PagedList<StoryCard> {
 
 /** The Radar as a list of one page; a null category means all of them. */
 export function useRadar(category: Category | null): PagedList<StoryCard> {
-  const { data, error, ...status } = useResource(api.useGetRadarQuery(category))
-
-  return {
-    ...status,
-    items: data?.items ?? [],
-    isLoadingNextPage: false,
-    hasNextPage: false,
-    firstPageError: error,
-    nextPageError: null,
-    loadNextPage: () => undefined,
-  }
+  return toSinglePageList(useResource(api.useGetRadarQuery(category)))
 }

@@ -31,11 +31,13 @@ export const editor = {
     signOutTitle: 'Oturum kapatılsın mı?',
     signOutMessage: 'Editör bölümüne dönmek için yeniden giriş yapman gerekir.',
     signOutConfirm: 'Çıkış yap',
+    draftRestored: 'Kaydedilmemiş değişikliklerin geri yüklendi',
     forbidden: 'Hesabının editör yetkisi olmadığı için editör bölümü kapatıldı.',
   },
 
   editorSources: {
     add: 'Kaynak ekle',
+    addFirst: 'İlk kaynağı ekle',
     working: 'Çalışan kaynaklar',
     workingCountLabel: (workingCount: number, activeCount: number) =>
       `${activeCount} etkin kaynaktan ${workingCount} tanesi çalışıyor`,
@@ -139,6 +141,7 @@ export const editor = {
     headline: 'Başlık',
     headlineHint: 'Olayı taraf tutmadan, yalın bir dille anlat.',
     category: 'Kategori',
+    preview: 'Önizleme',
     lockNote: 'Değiştirdiğin başlık ya da kategori, habere yeni yazılar eklense de korunur.',
     saved: 'Haber güncellendi',
     errors: { headline: 'Haberin başlığını yaz.', tooLong },
@@ -146,7 +149,7 @@ export const editor = {
 
   storyMerge: {
     title: 'Haberi birleştir',
-    selectedStory: 'Seçtiğin haber',
+    instruction: 'Bu haberle aynı olayı anlatan haberi seç.',
     search: 'Başka bir haber ara',
     candidates: 'En çok benzeyenler',
     searchResults: 'Arama sonuçları',

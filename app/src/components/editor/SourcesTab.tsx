@@ -1,0 +1,69 @@
+import { useTheme } from '@rneui/themed'
+import { router } from 'expo-router'
+import { RefreshControl, ScrollView } from 'react-native'
+import { strings } from '../../i18n/tr'
+import type { EditorSource } from '../../lib/api/schema'
+import { useEditorSources } from '../../store/editorHooks'
+import { EmptyState } from '../EmptyState'
+import { ResourceView } from '../ResourceView'
+import { RowListSkeleton } from '../RowListSkeleton'
+import { useContentStyle } from '../Screen'
+import { SectionLabel } from '../SectionLabel'
+import { SourceHealthRows } from './SourceHealthRows'
+import { WorkingSourcesCard } from './WorkingSourcesCard'
+
+const texts = strings.editorSources
+
+export function openNewSource(): void {
+  router.navigate('/editor/sources/new')
+}
+
+export function SourcesTab() {
+  const contentStyle = useContentStyle()
+  const { colors } = useTheme().theme
+  const sources = useEditorSources()
+  return (
+    <ScrollView
+      testID="source-list"
+      contentContainerStyle={contentStyle}
+      refreshControl={
+        <RefreshControl
+          refreshing={sources.isRefreshing}
+          onRefresh={sources.refresh}
+          tintColor={colors.primary}
+        />
+      }
+    >
+      <ResourceView resource={sources} skeleton={<RowListSkeleton rowCount={8} />}>
+        {({ items }) => <SourceSections sources={items} />}
+      </ResourceView>
+    </ScrollView>
+  )
+}
+
+function SourceSections({ sources }: { sources: EditorSource[] }) {
+  if (sources.length === 0) {
+    return (
+      <EmptyState
+        icon="library-outline"
+        title={texts.emptyTitle}
+        message={texts.emptyMessage}
+        action={{ label: texts.addFirst, onPress: openNewSource }}
+      />
+    )
+  }
+  const activeSources = sources.filter((source) => source.active)
+  const inactiveSources = sources.filter((source) => !source.active)
+  return (
+    <>
+      <WorkingSourcesCard activeSources={activeSources} />
+      {activeSources.length > 0 && <SourceHealthRows sources={activeSources} />}
+      {inactiveSources.length > 0 && (
+        <>
+          <SectionLabel>{texts.inactiveSection}</SectionLabel>
+          <SourceHealthRows sources={inactiveSources} />
+        </>
+      )}
+    </>
+  )
+}
