@@ -25,6 +25,7 @@ export default function RootLayout() {
             <Stack.Screen name="settings/interests" />
             <Stack.Screen name="settings/tags" />
             <Stack.Screen name="settings/privacy" />
+            <Stack.Screen name="sources" />
             <Stack.Screen name="category/[category]" />
           </Stack.Protected>
           <Stack.Protected guard={!isOnboarded}>

@@ -7,7 +7,7 @@ import { ExplanationRow } from '../ExplanationRow'
 import { RowList } from '../RowList'
 import { useContentStyle } from '../Screen'
 import { SectionLabel } from '../SectionLabel'
-import { useRefreshControl } from '../useRefreshControl'
+import { ThemedRefreshControl } from '../ThemedRefreshControl'
 import { CategoryGrid } from './CategoryGrid'
 import { TagResults } from './TagResults'
 
@@ -20,7 +20,12 @@ export function ExploreOverview() {
       ref={scrollViewRef}
       testID="explore-overview"
       keyboardDismissMode="on-drag"
-      refreshControl={useRefreshControl(popularTags)}
+      refreshControl={
+        <ThemedRefreshControl
+          refreshing={popularTags.isRefreshing}
+          onRefresh={popularTags.refresh}
+        />
+      }
       contentContainerStyle={useContentStyle()}
     >
       <SectionLabel>{strings.explore.categories}</SectionLabel>

@@ -21,14 +21,14 @@ export function TagResults({ tags, emptyState }: TagResultsProps) {
           emptyState
         ) : (
           <>
+            <Text variant="caption" color="textSecondary">
+              {strings.explore.followHint}
+            </Text>
             <RowList>
               {items.map((tag) => (
                 <TagRow key={tag.slug} tag={tag} />
               ))}
             </RowList>
-            <Text variant="caption" color="textSecondary" align="center">
-              {strings.explore.followHint}
-            </Text>
           </>
         )
       }

@@ -1,12 +1,14 @@
+import { ScrollView } from 'react-native'
 import { strings } from '../../i18n/tr'
 import { ContactSection } from '../ContactSection'
 import { ExplanationRow } from '../ExplanationRow'
 import { RowSection } from '../RowSection'
+import { useContentStyle } from '../Screen'
 
 export function MethodExplanation() {
   const { method } = strings
   return (
-    <>
+    <ScrollView contentContainerStyle={useContentStyle()}>
       <RowSection title={method.ratings}>
         <ExplanationRow icon="swap-horizontal-outline" {...method.scale} />
         <ExplanationRow icon="sparkles-outline" {...method.origin} />
@@ -19,6 +21,6 @@ export function MethodExplanation() {
         <ExplanationRow icon="construct-outline" {...method.mistakes} />
       </RowSection>
       <ContactSection prompt={method.contactPrompt} />
-    </>
+    </ScrollView>
   )
 }

@@ -10,7 +10,7 @@ export const settings = {
     followLabel: (tagLabel: string) => `${tagLabel} etiketini takip et`,
     noPopularTags: {
       title: 'Henüz öne çıkan etiket yok',
-      message: 'Haberler geldikçe en çok geçen adlar ve konular burada görünür.',
+      text: 'Haberler geldikçe en çok geçen adlar ve konular burada görünür.',
     },
     noResults: {
       title: 'Etiket bulunamadı',
@@ -77,7 +77,7 @@ export const settings = {
   sourceDirectory: {
     title: 'Kaynaklar ve yöntem',
     segments: { sources: 'Kaynaklar', method: 'Yöntem' },
-    summary: 'İzlediğimiz kaynaklar',
+    summary: (count: number) => `${count} kaynağı izliyoruz`,
     empty: {
       title: 'Henüz kaynak yok',
       message: 'Editörler kaynak ekledikçe hepsini eğilimleriyle burada göreceksin.',
