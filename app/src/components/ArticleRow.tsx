@@ -33,7 +33,7 @@ export function ArticleRow({ article, summary, read, onPress, onSourcePress }: A
   const sourceContent = (
     <>
       <LeaningBadge leaning={source.leaning} />
-      <Text variant="captionStrong" color="textSecondary" numberOfLines={1} style={styles.name}>
+      <Text variant="captionStrong" color="textSecondary" numberOfLines={2} style={styles.name}>
         {source.name}
       </Text>
     </>

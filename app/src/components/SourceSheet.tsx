@@ -56,13 +56,13 @@ export function SourceSheet({ source, visible, onClose, hasSourcesLink = true }:
       </SectionLabel>
       <LeaningNote sourceId={source.id} />
       <LeaningDisclaimer />
-      {hasSourcesLink && (
+      {hasSourcesLink ? (
         <Button
           label={strings.sourceSheet.allSources}
           onPress={openSources}
           style={styles.button}
         />
-      )}
+) : (<Button label={strings.actions.close} variant="secondary" onPress={onClose} style={styles.button} />)}
     </Sheet>
   )
 }

@@ -16,7 +16,7 @@ export const BUCKET_COLORS: Record<Bucket, Record<'chart' | 'text' | 'container'
     container: 'leaningCentreContainer',
   },
   right: { chart: 'leaningRight', text: 'leaningRightText', container: 'leaningRightContainer' },
-  unrated: { chart: 'divider', text: 'textSecondary', container: 'mutedBackground' },
+  unrated: { chart: 'leaningUnrated', text: 'textSecondary', container: 'mutedBackground' },
 }
 
 const SEGMENT_GAP_PERCENT = 0.75

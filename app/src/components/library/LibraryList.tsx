@@ -1,7 +1,8 @@
 import { makeStyles } from '@rneui/themed'
 import { useScrollToTop } from 'expo-router'
 import { useRef, type ReactNode } from 'react'
-import { FlatList, type ListRenderItem } from 'react-native'
+import type { FlatList, ListRenderItem } from 'react-native'
+import Animated, { LinearTransition } from 'react-native-reanimated'
 import { strings } from '../../i18n/tr'
 import type { StoryCard } from '../../lib/api/schema'
 import { navigateToFeed } from '../../lib/navigation'
@@ -12,6 +13,7 @@ import { useContentStyle } from '../Screen'
 import { SectionLabel } from '../SectionLabel'
 
 const INITIAL_ROW_COUNT = 6
+const ROW_TRANSITION = LinearTransition.duration(200)
 
 interface LibraryItem {
   story: StoryCard
@@ -48,11 +50,12 @@ export function LibraryList({
   )
 
   return (
-    <FlatList
+    <Animated.FlatList
       ref={listRef}
       data={items}
       keyExtractor={({ story }) => story.id}
       renderItem={renderItem}
+      itemLayoutAnimation={ROW_TRANSITION}
       initialNumToRender={INITIAL_ROW_COUNT}
       contentContainerStyle={useContentStyle()}
       ListHeaderComponent={items.length > 0 ? header : null}

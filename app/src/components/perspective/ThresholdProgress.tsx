@@ -1,3 +1,5 @@
+import { makeStyles } from '@rneui/themed'
+import { View } from 'react-native'
 import { strings } from '../../i18n/tr'
 import { navigateToFeed } from '../../lib/navigation'
 import { EmptyState } from '../EmptyState'
@@ -7,6 +9,7 @@ const REQUIRED_OPEN_COUNT = 10
 
 /** Shown until the server has enough article opens for an analysis. */
 export function ThresholdProgress({ openCount }: { openCount: number }) {
+  const styles = useStyles()
   const { title, message, progressLabel } = strings.perspective.threshold
   const segments = Array.from({ length: REQUIRED_OPEN_COUNT }, (_, index): DonutSegment => ({
     count: 1,
@@ -15,11 +18,13 @@ export function ThresholdProgress({ openCount }: { openCount: number }) {
   return (
     <EmptyState
       icon={
-        <DonutChart
-          segments={segments}
-          centreText={`${openCount}/${REQUIRED_OPEN_COUNT}`}
-          accessibilityLabel={progressLabel(openCount, REQUIRED_OPEN_COUNT)}
-        />
+        <View style={styles.chart}>
+          <DonutChart
+            segments={segments}
+            centreText={`${openCount}/${REQUIRED_OPEN_COUNT}`}
+            accessibilityLabel={progressLabel(openCount, REQUIRED_OPEN_COUNT)}
+          />
+        </View>
       }
       title={title}
       message={message(REQUIRED_OPEN_COUNT - openCount)}
@@ -27,3 +32,5 @@ export function ThresholdProgress({ openCount }: { openCount: number }) {
     />
   )
 }
+
+const useStyles = makeStyles(({ spacing }) => ({ chart: { marginBottom: spacing.md } }))

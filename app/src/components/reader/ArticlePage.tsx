@@ -24,6 +24,7 @@ export function ArticlePage({ storyId, article }: ArticlePageProps) {
   const [status, setStatus] = useState<'offline' | 'open' | 'failed'>('offline')
   const [hasOpened, setHasOpened] = useState(false)
 
+  if (status === 'failed' && isOffline) setStatus('offline')
   if (status === 'offline' && !isOffline) {
     setStatus('open')
     setHasOpened(true)
@@ -34,7 +35,7 @@ export function ArticlePage({ storyId, article }: ArticlePageProps) {
   }, [dispatch, hasOpened, storyId, article.id])
 
   if (status !== 'open') return <ReaderError reason={status} onRetry={() => setStatus('open')} />
-  return <WebPage url={article.url} onError={() => setStatus(isOffline ? 'offline' : 'failed')} />
+  return <WebPage url={article.url} onError={() => setStatus('failed')} />
 }
 
 function WebPage({ url, onError }: { url: string; onError: () => void }) {

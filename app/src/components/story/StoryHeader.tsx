@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg'
 import { StackHeader } from '../Header'
+import { HeaderGradient } from '../HeaderGradient'
 import { Text } from '../Text'
 
 const FADE_DURATION_MS = 160
@@ -31,7 +32,9 @@ export function StoryHeader({ headline, actions, isOpaque, isHeadlineVisible }: 
     <View style={styles.header}>
       {isFocused && !isOpaque && <StatusBar style="light" />}
       <Scrim />
-      <Animated.View style={[styles.background, FADE_TRANSITION, { opacity: isOpaque ? 1 : 0 }]} />
+      <Animated.View style={[styles.background, FADE_TRANSITION, { opacity: isOpaque ? 1 : 0 }]}>
+        <HeaderGradient />
+      </Animated.View>
       <StackHeader actions={actions}>
         {isHeadlineVisible && (
           <Animated.View aria-hidden entering={HEADLINE_ANIMATION}>
@@ -69,6 +72,7 @@ const useStyles = makeStyles(({ colors }, topInset: number) => ({
   header: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0, paddingTop: topInset },
   background: {
     ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     backgroundColor: colors.background,

@@ -56,9 +56,9 @@ export const story = {
     recent: {
       title: 'Son bakılanlar',
       clearAll: 'Tümünü temizle',
-      clearTitle: 'Son bakılanlar temizlensin mi?',
+      clearTitle: 'Geçmiş temizlensin mi?',
       clearMessage:
-        'Bu liste ve okundu işaretleri silinir. Kaydettiğin haberler ve Perspektifim olduğu gibi kalır.',
+        'Son bakılanlar ve okundu işaretleri silinir. Kaydettiğin haberler ve Perspektifim olduğu gibi kalır.',
       clearConfirm: 'Temizle',
       emptyTitle: 'Burası şimdilik boş',
       emptyMessage: 'Açtığın son 50 haberi burada yeniden bulabilirsin.',
@@ -77,7 +77,6 @@ export const story = {
       unrated: 'Okuduğun kaynaklar henüz değerlendirilmedi',
     },
     balanced: 'Dengeli',
-    unrated: 'Belirsiz',
     balanceIndex: (index: string) => `Denge endeksi ${index}`,
     scaleLabel: (index: string) => `Denge endeksi ${index}; -2 sol, +2 sağ`,
     opens: 'okuma',
