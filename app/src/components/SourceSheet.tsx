@@ -62,7 +62,14 @@ export function SourceSheet({ source, visible, onClose, hasSourcesLink = true }:
           onPress={openSources}
           style={styles.button}
         />
-) : (<Button label={strings.actions.close} variant="secondary" onPress={onClose} style={styles.button} />)}
+      ) : (
+        <Button
+          label={strings.actions.close}
+          variant="secondary"
+          onPress={onClose}
+          style={styles.button}
+        />
+      )}
     </Sheet>
   )
 }

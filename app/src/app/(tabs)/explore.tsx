@@ -8,10 +8,13 @@ import { TabHeader } from '../../components/Header'
 import { Screen } from '../../components/Screen'
 import { SearchField } from '../../components/SearchField'
 import { strings } from '../../i18n/tr'
+import { useHardwareBack } from '../../lib/useHardwareBack'
 
 export default function ExploreScreen() {
   const styles = useStyles()
   const [searchText, setSearchText] = useState('')
+  const clearSearch = () => setSearchText('')
+  useHardwareBack(searchText ? clearSearch : undefined)
   return (
     <Screen>
       <TabHeader title={strings.tabs.explore} />
@@ -24,7 +27,7 @@ export default function ExploreScreen() {
       </View>
       {searchText ? (
         <FormContainer>
-          <TagSearch text={searchText} onClear={() => setSearchText('')} />
+          <TagSearch text={searchText} onClear={clearSearch} />
         </FormContainer>
       ) : (
         <ExploreOverview />

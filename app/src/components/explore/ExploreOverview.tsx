@@ -3,13 +3,11 @@ import { useRef } from 'react'
 import { ScrollView } from 'react-native'
 import { strings } from '../../i18n/tr'
 import { usePopularTags } from '../../store/resourceHooks'
-import { ExplanationRow } from '../ExplanationRow'
-import { RowList } from '../RowList'
 import { useContentStyle } from '../Screen'
 import { SectionLabel } from '../SectionLabel'
 import { ThemedRefreshControl } from '../ThemedRefreshControl'
 import { CategoryGrid } from './CategoryGrid'
-import { TagResults } from './TagResults'
+import { PopularTags } from './PopularTags'
 
 export function ExploreOverview() {
   const popularTags = usePopularTags()
@@ -30,15 +28,7 @@ export function ExploreOverview() {
     >
       <SectionLabel>{strings.explore.categories}</SectionLabel>
       <CategoryGrid />
-      <SectionLabel>{strings.explore.popularTags}</SectionLabel>
-      <TagResults
-        tags={popularTags}
-        emptyState={
-          <RowList>
-            <ExplanationRow icon="pricetags-outline" {...strings.explore.noPopularTags} />
-          </RowList>
-        }
-      />
+      <PopularTags tags={popularTags} />
     </ScrollView>
   )
 }

@@ -1,22 +1,19 @@
-import { makeStyles } from '@rneui/themed'
 import { useEffect } from 'react'
-import { View } from 'react-native'
 import { strings } from '../../i18n/tr'
 import { navigateBack } from '../../lib/navigation'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { MIN_INTEREST_COUNT, selectInterests } from '../../store/profileSlice'
 import { updateSettings } from '../../store/profileThunks'
+import { BrandMark } from '../BrandMark'
 import { Button } from '../Button'
-import { FormContainer } from '../FormContainer'
 import { InterestCount } from '../interests/InterestCount'
 import { InterestsPicker } from '../interests/InterestsPicker'
 import { useInterestsForm } from '../interests/useInterestsForm'
+import { OnboardingStep } from '../onboarding/OnboardingStep'
 import { useSnackbar } from '../Snackbar'
-import { Text } from '../Text'
 import { UnsavedChangesGuard } from '../UnsavedChangesGuard'
 
 export function InterestsForm() {
-  const styles = useStyles()
   const dispatch = useAppDispatch()
   const showSnackbar = useSnackbar()
   const { control, handleSubmit, formState } = useInterestsForm(useAppSelector(selectInterests))
@@ -33,7 +30,10 @@ export function InterestsForm() {
   }, [isSubmitSuccessful])
 
   return (
-    <FormContainer
+    <OnboardingStep
+      illustration={<BrandMark width={140} />}
+      title={strings.interestSettings.heading}
+      message={strings.interestSettings.description(MIN_INTEREST_COUNT)}
       footer={
         <>
           <InterestCount control={control} />
@@ -45,23 +45,8 @@ export function InterestsForm() {
         </>
       }
     >
-      <View style={styles.content}>
-        <View style={styles.introduction}>
-          <Text variant="display" align="center" role="heading">
-            {strings.interestSettings.heading}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {strings.interestSettings.description(MIN_INTEREST_COUNT)}
-          </Text>
-        </View>
-        <InterestsPicker control={control} />
-      </View>
+      <InterestsPicker control={control} />
       <UnsavedChangesGuard hasChanges={isDirty && !isSubmitSuccessful} />
-    </FormContainer>
+    </OnboardingStep>
   )
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
-  introduction: { gap: spacing.sm },
-}))

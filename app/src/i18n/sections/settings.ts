@@ -4,7 +4,7 @@ export const settings = {
     searchHint: (minLength: number) => `Aramak için en az ${minLength} harf yaz.`,
     categories: 'Kategoriler',
     popularTags: 'Öne çıkan etiketler',
-    followHint: 'Takip ettiğin etiketlerin haberleri, konusu ne olursa olsun akışına gelir.',
+    followHint: 'Takip ettiğin etiketler akışına eklenir.',
     follow: 'Takip et',
     following: 'Takipte',
     followLabel: (tagLabel: string) => `${tagLabel} etiketini takip et`,
@@ -48,7 +48,7 @@ export const settings = {
 
   interestSettings: {
     title: 'İlgi alanları',
-    heading: 'Akışında neler olsun?',
+    heading: 'Akışında\nneler olsun?',
     description: (minCount: number) =>
       `En az ${minCount} konu seç. Seçmediklerine Keşfet’ten her zaman göz atabilirsin.`,
     saved: 'İlgi alanların güncellendi',
@@ -56,6 +56,7 @@ export const settings = {
 
   followedTags: {
     title: 'Takip edilen etiketler',
+    description: 'Takip ettiğin etiketlerin haberleri, konusu ne olursa olsun akışına gelir.',
     count: (count: number, maxCount: number) => `${count} / ${maxCount} etiket`,
     explore: 'Etiketleri keşfet',
     emptyTitle: 'Henüz etiket takip etmiyorsun',
@@ -63,7 +64,7 @@ export const settings = {
 
   quietHours: {
     title: 'Sessiz saatler',
-    description: 'Bu aralıkta bildirim göndermeyiz; kaçanları sonradan da yollamayız.',
+    description: 'Her gün bu saatler arasında bildirim göndermeyiz, sonrası için de biriktirmeyiz.',
     turnOff: 'Sessiz saatleri kapat',
     start: 'Başlangıç',
     end: 'Bitiş',
@@ -134,12 +135,12 @@ export const settings = {
     },
     offlineStories: {
       title: 'Çevrimdışı haberler',
-      text: 'Kaydettiğin en fazla 500 haber ve akışından 100 haber.',
-      retention: 'Sen kaldırana, akış yenilenene kadar',
+      text: 'Kaydettiğin en fazla 500 haber ile akışından 100 haber. Akış yenilendikçe eskilerin yerini yenileri alır.',
+      retention: 'Sen kaldırana kadar',
     },
     recentStories: {
       title: 'Son bakılanlar',
-      text: 'Son 50 haber ile 2.000’er haber ve yazının okundu işareti.',
+      text: 'Baktığın son 50 haber; ayrıca son 2.000 haberin ve 2.000 yazının okundu işareti.',
       retention: 'Sen temizleyene kadar',
     },
     webCache: {
@@ -166,7 +167,7 @@ export const settings = {
     },
     analytics: {
       title: 'Anonim kullanım verisi',
-      text: 'Uygulamayı, haberleri, yazıları ve bildirimleri açma, tanıtımı bitirme, kaydetme, paylaşma ve takip etme sayıların, gün gün. Profiline değil kurulum kimliğine bağlıdır; hangi haber olduğunu içermez. Ayarlar’dan kapatabilirsin.',
+      text: 'Her gün uygulamayı, haberleri, yazıları ve bildirimleri kaç kez açtığın; kaç kez kaydettiğin, paylaştığın, etiket takip ettiğin ve tanıtımı bitirdiğin. Profiline değil kurulum kimliğine bağlıdır; hangi haber olduğunu içermez. Ayarlar’dan kapatabilirsin.',
       retention: '90 gün',
     },
     counters: {
@@ -190,7 +191,7 @@ export const settings = {
       title: 'Ayarlar’dan verilerini sıfırla',
       text: 'Profilin, kayıtların ve okuma geçmişin silinir; kullanım verisi ve sayaçlar süreleri dolunca gider. Yalnızca uygulamayı kaldırmak sunucudaki profilini silmez.',
     },
-    contactPrompt: 'Verilerinle ilgili bir sorun ya da isteğin varsa bize yaz.',
+    contactPrompt: 'Verilerinle ilgili her soru ve istek için bize yazabilirsin.',
   },
 
   contact: {
