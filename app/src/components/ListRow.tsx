@@ -2,6 +2,7 @@ import { ListItem, makeStyles } from '@rneui/themed'
 import type { ReactNode } from 'react'
 import { View, type AccessibilityProps } from 'react-native'
 import type { ColorName } from '../theme'
+import { HeadingRow } from './HeadingRow'
 import { Icon, type IconName } from './Icon'
 import { IconContainer } from './IconContainer'
 import { Text } from './Text'
@@ -9,6 +10,8 @@ import { Touchable } from './Touchable'
 
 export interface ListRowProps extends AccessibilityProps {
   title: string
+  /** Shares the title's line, and wraps below it when both do not fit. */
+  badge?: ReactNode
   subtitle?: string
   subtitleColor?: ColorName
   value?: string
@@ -26,6 +29,7 @@ export interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
+  badge,
   subtitle,
   subtitleColor = 'textSecondary',
   value,
@@ -45,9 +49,16 @@ export function ListRow({
       <View style={styles.body}>
         <View style={styles.texts}>
           <View style={styles.titles}>
-            <Text variant="rowTitle" color={destructive ? 'error' : 'textPrimary'}>
-              {title}
-            </Text>
+            <HeadingRow>
+              <Text
+                variant="rowTitle"
+                color={destructive ? 'error' : 'textPrimary'}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              {badge}
+            </HeadingRow>
             {subtitle ? (
               <Text variant="caption" color={subtitleColor}>
                 {subtitle}
@@ -95,5 +106,6 @@ const useStyles = makeStyles(({ spacing }) => ({
     columnGap: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  title: { flexShrink: 1 },
   titles: { flexGrow: 1, flexShrink: 1, gap: 1 },
 }))

@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed'
 import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native'
 import Animated, { SlideInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context'
 import { strings } from '../i18n/tr'
@@ -25,6 +25,7 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
   return (
     <Modal
       visible={visible && isScreenFocused}
+      onShow={() => Keyboard.dismiss()}
       onRequestClose={onClose}
       animationType="fade"
       transparent

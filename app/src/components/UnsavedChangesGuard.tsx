@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router'
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
 import { useState } from 'react'
-import { Keyboard } from 'react-native'
 import { strings } from '../i18n/tr'
 import { ConfirmationSheet } from './ConfirmationSheet'
 
@@ -10,10 +9,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss()
-    setBlockedAction(data.action)
-  })
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action))
 
   function discardChanges() {
     setBlockedAction(null)

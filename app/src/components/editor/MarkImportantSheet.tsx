@@ -1,6 +1,6 @@
 import { strings } from '../../i18n/tr'
-import { getErrorMessage } from '../../lib/editor/errorMessage'
 import type { NotificationPreview as NotificationPlan, StoryCard } from '../../lib/api/schema'
+import { getErrorMessage } from '../../lib/editor/errorMessage'
 import { formatNumber } from '../../lib/format'
 import { editorApi } from '../../store/editorApi'
 import { useResource } from '../../store/resource'

@@ -26,7 +26,8 @@ interface MergeSheetProps {
 /** The story whose headline the editor keeps is the target of the merge. */
 export function MergeSheet({ story, candidate, onClose }: MergeSheetProps) {
   const showSnackbar = useSnackbar()
-  const [targetStoryId, setTargetStoryId] = useState(candidate.id)
+  const largerStory = story.sourceCount > candidate.sourceCount ? story : candidate
+  const [targetStoryId, setTargetStoryId] = useState(largerStory.id)
   const merge = { storyId: targetStoryId === story.id ? candidate.id : story.id, targetStoryId }
   const preview = useResource(editorApi.useGetMergePreviewQuery(merge))
   const [mergeStory, mutation] = editorApi.useMergeStoryMutation()
@@ -55,7 +56,7 @@ export function MergeSheet({ story, candidate, onClose }: MergeSheetProps) {
     >
       <SectionLabel spaced={false}>{texts.headlineChoice}</SectionLabel>
       <RowList>
-        {[candidate, story].map(({ id, headline }) => (
+        {[story, candidate].map(({ id, headline }) => (
           <SelectableRow
             key={id}
             role="radio"

@@ -38,7 +38,7 @@ export function SourceHealthRows({ sources }: { sources: EditorSource[] }) {
             subtitle={healthText}
             subtitleColor={HEALTH_COLORS[getSourceHealth(source)]}
             leading={<SourceAvatar name={source.name} />}
-            trailing={<LeaningBadge leaning={source.leaning} />}
+            badge={<LeaningBadge leaning={source.leaning} />}
             onPress={() => openSource(source.id)}
           />
         )

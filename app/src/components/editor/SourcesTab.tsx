@@ -1,6 +1,5 @@
-import { useTheme } from '@rneui/themed'
 import { router } from 'expo-router'
-import { RefreshControl, ScrollView } from 'react-native'
+import { ScrollView } from 'react-native'
 import { strings } from '../../i18n/tr'
 import type { EditorSource } from '../../lib/api/schema'
 import { useEditorSources } from '../../store/editorHooks'
@@ -9,6 +8,7 @@ import { ResourceView } from '../ResourceView'
 import { RowListSkeleton } from '../RowListSkeleton'
 import { useContentStyle } from '../Screen'
 import { SectionLabel } from '../SectionLabel'
+import { ThemedRefreshControl } from '../ThemedRefreshControl'
 import { SourceHealthRows } from './SourceHealthRows'
 import { WorkingSourcesCard } from './WorkingSourcesCard'
 
@@ -20,18 +20,13 @@ export function openNewSource(): void {
 
 export function SourcesTab() {
   const contentStyle = useContentStyle()
-  const { colors } = useTheme().theme
   const sources = useEditorSources()
   return (
     <ScrollView
       testID="source-list"
       contentContainerStyle={contentStyle}
       refreshControl={
-        <RefreshControl
-          refreshing={sources.isRefreshing}
-          onRefresh={sources.refresh}
-          tintColor={colors.primary}
-        />
+        <ThemedRefreshControl refreshing={sources.isRefreshing} onRefresh={sources.refresh} />
       }
     >
       <ResourceView resource={sources} skeleton={<RowListSkeleton rowCount={8} />}>

@@ -1,21 +1,19 @@
-import { makeStyles } from '@rneui/themed'
-import { View } from 'react-native'
 import { strings } from '../../i18n/tr'
 import type { EditorSource } from '../../lib/api/schema'
 import { countSourcesByBucket, getSourceHealth } from '../../lib/editor/sourceHealth'
 import { Card } from '../Card'
+import { HeadingRow } from '../HeadingRow'
 import { LeaningBar } from '../LeaningBar'
 import { Text } from '../Text'
 
 const texts = strings.editorSources
 
 export function WorkingSourcesCard({ activeSources }: { activeSources: EditorSource[] }) {
-  const styles = useStyles()
   const workingSources = activeSources.filter((source) => getSourceHealth(source) === 'working')
   return (
     <Card>
-      <View style={styles.header}>
-        <Text variant="cardTitle" role="heading" style={styles.title}>
+      <HeadingRow>
+        <Text variant="cardTitle" role="heading">
           {texts.working}
         </Text>
         <Text
@@ -25,7 +23,7 @@ export function WorkingSourcesCard({ activeSources }: { activeSources: EditorSou
         >
           {`${workingSources.length} / ${activeSources.length}`}
         </Text>
-      </View>
+      </HeadingRow>
       <LeaningBar counts={countSourcesByBucket(workingSources)} />
       {workingSources.length < activeSources.length && (
         <Text variant="caption" color="textSecondary">
@@ -35,8 +33,3 @@ export function WorkingSourcesCard({ activeSources }: { activeSources: EditorSou
     </Card>
   )
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
-}))

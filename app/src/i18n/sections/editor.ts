@@ -2,8 +2,8 @@ const tooLong = (maxLength: number) => `En fazla ${maxLength} karakter olabilir.
 
 export const editor = {
   unsavedChanges: {
-    title: 'Değişiklikler silinsin mi?',
-    message: 'Kaydetmeden çıkarsan yaptığın değişiklikler kaybolur.',
+    title: 'Değişiklikler kaydedilmedi',
+    message: 'Şimdi çıkarsan yaptığın değişiklikler kaybolur.',
     discard: 'Kaydetmeden çık',
     keepEditing: 'Düzenlemeye devam et',
   },
@@ -111,10 +111,10 @@ export const editor = {
     updated: (name: string) => `${name} güncellendi`,
     errors: {
       name: 'Kaynağın adını yaz.',
-      domain: 'example.com gibi geçerli bir alan adı yaz.',
+      domain: 'Geçerli bir alan adı yaz. Örnek: example.com',
       leaning: '−2 ile +2 arasında bir eğilim seç.',
       leaningNote: 'Bu not kaydedilemiyor. Kontrol edip tekrar dene.',
-      rssUrl: 'https://example.com/rss gibi geçerli bir adres yaz.',
+      rssUrl: 'Geçerli bir adres yaz. Örnek: example.com/rss',
       duplicateRssUrl: 'Bu adres listede zaten var.',
       tooLong,
     },
@@ -182,12 +182,11 @@ export const editor = {
   markImportant: {
     title: 'Önemli olarak işaretlensin mi?',
     alreadyImportantTitle: 'Bu haber önemli olarak işaretli',
-    loading: 'Bildirimin kaç cihaza gideceği hesaplanıyor.',
-    unavailable: 'Bildirimin önizlemesi yüklenmeden haber işaretlenemez.',
+    dismiss: 'Tamam',
     audience: (deviceCount: string) =>
       `Bildirim şu an uygun olan ${deviceCount} cihaza gider ve geri alınamaz.`,
     noAudience:
-      'Şu an bildirim alabilecek cihaz yok. Şimdi işaretlersen bu haberin bildirimi sonradan da gönderilmez.',
+      'Şu an bildirim alabilecek cihaz yok. Bildirim bekletilmez, sonradan da gönderilmez.',
     alreadySent: 'Bu haberin bildirimi daha önce gönderildi. Yeniden gönderilmez.',
     pushNotConfigured: 'Sunucuda bildirim gönderimi kurulu değil. Okurlara bildirim gitmez.',
     markAndSend: 'İşaretle ve gönder',
