@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from pathlib import Path
 from typing import BinaryIO
 
@@ -14,10 +14,7 @@ from dev_database import recreate_database
 from evaluation.corpus import CorpusArticle, corpus_argument, read_corpus, split_into_batches
 from evaluation.database_replay import create_sources, ingest_batch
 from evaluation.measures import is_listed, measure_categories, measure_grouping
-from yelpaze.database import create_database_engine, create_session_factory
 from yelpaze.models import Article, Story
-
-STATEMENT_TIMEOUT = timedelta(minutes=1)
 
 
 @click.command()
@@ -32,14 +29,12 @@ def replay_corpus(corpus_path: Path, output: BinaryIO | None, database: str) -> 
     for article in articles:
         article.published_at += time_shift
 
-    engine = create_database_engine(recreate_database(database), STATEMENT_TIMEOUT)
-    with create_session_factory(engine)() as db_session:
+    with open_db_session(recreate_database(database)) as db_session:
         source_ids_by_domain = create_sources(db_session, articles, now)
         for batch_end, batch in split_into_batches(articles):
             ingest_batch(db_session, batch, source_ids_by_domain, batch_end)
         rows = db_session.execute(select(Article.url, Story).join_from(Article, Story))
         stories_by_url = dict(rows.all())
-    engine.dispose()
 
     if output:
         output.writelines(_serialize_story(stories_by_url.get(article.url)) for article in articles)

@@ -1,17 +1,31 @@
 """Passes a corpus through the worker's storing and clustering code."""
 
 from collections import defaultdict
-from collections.abc import Sequence
-from datetime import datetime
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from evaluation.corpus import CorpusArticle
+from yelpaze.database import create_database_engine, create_session_factory
 from yelpaze.ingestion.pipeline import cluster_pending_articles, store_articles
 from yelpaze.ingestion.rss_parser import ParsedArticle
 from yelpaze.models import Source
 from yelpaze.services.catalogue import load_catalogue
+
+STATEMENT_TIMEOUT = timedelta(minutes=1)
+
+
+@contextmanager
+def open_db_session(database_url: str) -> Iterator[Session]:
+    engine = create_database_engine(database_url, STATEMENT_TIMEOUT)
+    try:
+        with create_session_factory(engine)() as db_session:
+            yield db_session
+    finally:
+        engine.dispose()
 
 
 def create_sources(

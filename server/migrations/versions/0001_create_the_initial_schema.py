@@ -269,7 +269,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("tone", sa.Double(), nullable=True),
-        sa.Column("term_weights", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("terms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.CheckConstraint("url ~ '^https?://'", name=op.f("ck_articles_http_url")),
         sa.ForeignKeyConstraint(["source_id"], ["sources.id"], name=op.f("fk_articles_source_id")),
         sa.ForeignKeyConstraint(["story_id"], ["stories.id"], name=op.f("fk_articles_story_id")),

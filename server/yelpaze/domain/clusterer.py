@@ -9,7 +9,7 @@ from yelpaze.domain.similarity import SIMILARITY_THRESHOLD, calculate_similarity
 from yelpaze.domain.term_index import TermIndex
 
 CLUSTERING_WINDOW = timedelta(hours=48)
-CANDIDATE_COUNT = 4
+CANDIDATE_COUNT = 3
 
 SimilarityFunction = Callable[[Cluster, Cluster, TermIndex], float]
 
@@ -33,7 +33,7 @@ class Clusterer:
     def assign_new_articles(self) -> list[Cluster]:
         """Return the clusters that contain the new articles. All others are unchanged."""
         for article in self._new_articles:
-            cluster = Cluster([article])
+            cluster = Cluster((article,))
             self._register_cluster(cluster)
             while match := self._find_best_match(cluster):
                 cluster = _merge_clusters(match, cluster)
@@ -45,7 +45,7 @@ class Clusterer:
         """Return the similarity to `cluster` of at most `limit` others within the time window."""
         last_updated_at = cluster.last_updated_at
         similarities: dict[Cluster, float] = {}
-        for article in self._index.search_articles(cluster.articles):
+        for article in self._index.search_articles(cluster.sampled_articles):
             candidate = self._clusters_by_article.get(article)
             if candidate is None or candidate is cluster or candidate in similarities:
                 continue

@@ -1,25 +1,30 @@
 """Articles and stories as clustering reads them."""
 
-from dataclasses import dataclass, field
+import math
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from yelpaze.domain.terms import ArticleTerms
 
-@dataclass(eq=False)
+# Bounds the article pairs that one comparison of two clusters reads.
+MAX_SAMPLE_SIZE = 30
+
+
+@dataclass(eq=False, slots=True)
 class ClusterArticle:
     id: UUID
     source_id: UUID
     title: str
-    summary: str | None
     published_at: datetime
-    term_weights: dict[str, float]
+    terms: ArticleTerms
 
 
 @dataclass(eq=False, slots=True)
 class Cluster:
-    articles: list[ClusterArticle]
+    articles: tuple[ClusterArticle, ...]
     # The stored stories that the cluster contains, oldest first. Empty if all its articles are new.
-    story_ids: list[UUID] = field(default_factory=list)
+    story_ids: tuple[UUID, ...] = ()
     is_curated: bool = False
 
     @property
@@ -33,3 +38,7 @@ class Cluster:
     @property
     def source_ids(self) -> set[UUID]:
         return {article.source_id for article in self.articles}
+
+    @property
+    def sampled_articles(self) -> tuple[ClusterArticle, ...]:
+        return self.articles[:: math.ceil(len(self.articles) / MAX_SAMPLE_SIZE)]

@@ -1,23 +1,75 @@
-"""Reduces an article's title and summary to the terms that similarity compares."""
+"""Reduces Turkish text to the terms that similarity compares."""
 
 import re
-from collections import Counter
+from typing import TypedDict
 
 from yelpaze.domain.turkish import fold_text
 
-# Turkish inflects by suffixes, so a fixed prefix serves as a stem.
+# Turkish inflects by suffixes, so a prefix of fixed length serves as a stem.
 STEM_LENGTH = 5
+TITLE_TERM_WEIGHT = 1.35
+# A summary states the event first and its background later.
+SUMMARY_DECAY_PER_WORD = 0.02
+
+# A nearly empty database has no term frequencies that would discount these.
+STOP_WORD_TEXT = """
+    ama ardindan bir bu cok da daha dakika de dedi eden edildi en etti gibi gore haber haberi
+    haberleri her icin ile ilgili iliskin ise iste kadar mi mu ne nedeniyle o olan olarak oldu
+    once son sonra su tarafindan var ve ya yok
+"""
+STOP_WORDS = frozenset(STOP_WORD_TEXT.split())
+
+# Each pattern captures a word without the suffix that follows its apostrophe.
 WORD_PATTERN = re.compile(r"(\w+)(?:['’‘]\w+)?")
+SUFFIXED_WORD_PATTERN = re.compile(r"\b(\w+)['’‘]\w")
+MID_SENTENCE_WORD_PATTERN = re.compile(r"(?<=[\w,] )(\w+)")
+# Matches the two forms of attribution, "Vali'den açıklama" and "Vali: ...".
+SPEAKER_PATTERN = re.compile(r"\b(\w+)(?:['’‘]n?[dt][ae]n\b|:)")
 
 
-def extract_terms(text: str) -> list[str]:
-    return [word[:STEM_LENGTH] for word in WORD_PATTERN.findall(fold_text(text))]
+class ArticleTerms(TypedDict):
+    """Everything that similarity reads of an article's text. It is stored as JSON."""
+
+    weights: dict[str, float]
+    title_names: list[str]
+    speakers: list[str]
+    folded_title: str
 
 
-def calculate_term_weights(title: str, summary: str | None) -> dict[str, float]:
-    return dict(Counter([*set(extract_terms(title)), *set(extract_terms(summary or ""))]))
+def analyze_article(title: str, summary: str | None) -> ArticleTerms:
+    title_terms = _extract_terms(title)
+    names = _extract_names(f"{title}\n{summary or ''}")
+    return ArticleTerms(
+        weights=_calculate_weights(title_terms, _extract_terms(summary or "")),
+        title_names=sorted(names.intersection(title_terms)),
+        speakers=sorted(_find_capitalized_terms(SPEAKER_PATTERN, title)),
+        folded_title=" ".join(WORD_PATTERN.findall(fold_text(title))),
+    )
 
 
-def extract_names(title: str) -> set[str]:
-    words = WORD_PATTERN.findall(title)[1:]
-    return set(extract_terms(" ".join(word for word in words if word[0].isupper())))
+def _calculate_weights(title_terms: list[str], summary_terms: list[str]) -> dict[str, float]:
+    """Count a term once for the title, and once for its first position in the summary."""
+    weights: dict[str, float] = {}
+    for index, term in enumerate(summary_terms):
+        weights.setdefault(term, 1 / (1 + SUMMARY_DECAY_PER_WORD * index))
+    for term in dict.fromkeys(title_terms):
+        weights[term] = weights.get(term, 0) + TITLE_TERM_WEIGHT
+    return {term: round(weight, 2) for term, weight in weights.items()}
+
+
+def _extract_names(text: str) -> set[str]:
+    """A name has a capital that no sentence start explains, and is nowhere in lowercase."""
+    names = _find_capitalized_terms(MID_SENTENCE_WORD_PATTERN, text)
+    names |= _find_capitalized_terms(SUFFIXED_WORD_PATTERN, text)
+    lowercase_words = (word for word in WORD_PATTERN.findall(text) if word[0].islower())
+    return names.difference(_extract_terms(" ".join(lowercase_words)))
+
+
+def _extract_terms(text: str) -> list[str]:
+    words = WORD_PATTERN.findall(fold_text(text))
+    return [word[:STEM_LENGTH] for word in words if word not in STOP_WORDS]
+
+
+def _find_capitalized_terms(pattern: re.Pattern[str], text: str) -> set[str]:
+    words = (word for word in pattern.findall(text) if word[0].isupper())
+    return set(_extract_terms(" ".join(words)))

@@ -42,7 +42,7 @@ def store_articles(
     statement = insert(Article).on_conflict_do_nothing(index_elements=[Article.url])
     inserted_ids = db_session.scalars(statement.returning(Article.id), rows).all()
     if rss_category is not None:
-        _fill_rss_category(db_session, [row["url"] for row in rows], rss_category)
+        _fill_rss_category(db_session, [article.url for article in articles], rss_category)
     return len(inserted_ids)
 
 

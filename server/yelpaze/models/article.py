@@ -9,14 +9,14 @@ from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from yelpaze.domain.categories import Category
-from yelpaze.domain.terms import calculate_term_weights
+from yelpaze.domain.terms import ArticleTerms, analyze_article
 from yelpaze.models.base import Base, UuidPrimaryKey
 from yelpaze.models.source import Source
 
 
-def _derive_term_weights(context: DefaultExecutionContext) -> dict[str, float]:
+def _derive_terms(context: DefaultExecutionContext) -> ArticleTerms:
     columns = context.current_parameters or {}
-    return calculate_term_weights(columns["title"], columns.get("summary"))
+    return analyze_article(columns["title"], columns.get("summary"))
 
 
 class Article(Base):
@@ -39,8 +39,6 @@ class Article(Base):
     rss_category: Mapped[Category | None]
     tone: Mapped[float | None]
     # Derived at insert time, so that a clustering run need not tokenise two days of articles.
-    term_weights: Mapped[dict[str, float]] = mapped_column(
-        JSONB, default=_derive_term_weights, deferred=True
-    )
+    terms: Mapped[ArticleTerms] = mapped_column(JSONB, default=_derive_terms, deferred=True)
 
     source: Mapped[Source] = relationship()

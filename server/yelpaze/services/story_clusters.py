@@ -1,5 +1,6 @@
 """Loads articles and open stories in the form that clustering reads."""
 
+from collections import defaultdict
 from datetime import datetime
 from uuid import UUID
 
@@ -15,9 +16,8 @@ SELECT_CLUSTER_ARTICLES = select(
     Article.id,
     Article.source_id,
     Article.title,
-    Article.summary,
     Article.published_at,
-    Article.term_weights,
+    Article.terms,
 ).order_by(Article.published_at, Article.url)
 
 
@@ -37,9 +37,10 @@ def load_open_clusters(db_session: Session, start: datetime, end: datetime) -> l
             Story.last_updated_at.between(start - CLUSTERING_WINDOW, end + CLUSTERING_WINDOW),
         )
     )
-    clusters_by_story_id: dict[UUID, Cluster] = {}
+    articles_by_story: dict[tuple[UUID, bool], list[ClusterArticle]] = defaultdict(list)
     for *article_columns, story_id, is_curated in db_session.execute(statement):
-        if story_id not in clusters_by_story_id:
-            clusters_by_story_id[story_id] = Cluster([], [story_id], is_curated)
-        clusters_by_story_id[story_id].articles.append(ClusterArticle(*article_columns))
-    return list(clusters_by_story_id.values())
+        articles_by_story[story_id, is_curated].append(ClusterArticle(*article_columns))
+    return [
+        Cluster(tuple(articles), (story_id,), is_curated)
+        for (story_id, is_curated), articles in articles_by_story.items()
+    ]
