@@ -11,7 +11,7 @@ const SCALAR_FIELD_NAMES = ['name', 'domain', 'leaning', 'leaningNote'] as const
 const messages = strings.sourceForm.errors
 
 function addMissingScheme(url: string): string {
-  return url === '' || url.includes('://') ? url : `https://${url}`
+  return url === '' || /^\w+:\/\//.test(url) ? url : `https://${url}`
 }
 
 const rssFeedSchema = z.object({
