@@ -12,7 +12,7 @@ from sqlalchemy import select
 
 from dev_database import recreate_database
 from evaluation.corpus import CorpusArticle, corpus_argument, read_corpus, split_into_batches
-from evaluation.database_replay import create_sources, ingest_batch
+from evaluation.database_replay import create_sources, ingest_batch, open_db_session
 from evaluation.measures import is_listed, measure_categories, measure_grouping
 from yelpaze.models import Article, Story
 
