@@ -52,6 +52,25 @@ describe('saved stories', () => {
     expect([...server.profile.savedAtByStoryId.keys()]).toEqual(['story-1', 'story-3'])
   })
 
+  test('the release of a swipe does not open the story', async () => {
+    await renderLibrary('Kaydedilenler', { savedStories: buildStoryCards(1) })
+    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpenStartDrag')
+
+    await pressElement('button', /^Haber story-1/)
+
+    expect(screen.getByRole('heading', { name: 'Kitaplık' })).toBeVisible()
+  })
+
+  test('the story opens again after a cancelled swipe', async () => {
+    await renderLibrary('Kaydedilenler', { savedStories: buildStoryCards(1) })
+    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpenStartDrag')
+    fireEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableClose')
+
+    await pressElement('button', /^Haber story-1/)
+
+    expect(screen.getByRole('heading', { name: 'Haber story-1' })).toBeVisible()
+  })
+
   test('undo restores a removed story at its index', async () => {
     await renderLibrary('Kaydedilenler', { savedStories: buildStoryCards(3) })
     await swipeRow(1)

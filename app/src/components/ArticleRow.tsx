@@ -33,7 +33,7 @@ export function ArticleRow({ article, summary, read, onPress, onSourcePress }: A
   const sourceContent = (
     <>
       <LeaningBadge leaning={source.leaning} />
-      <Text variant="captionStrong" color="textSecondary" numberOfLines={2} style={styles.name}>
+      <Text variant="captionStrong" color="textSecondary" numberOfLines={1} style={styles.name}>
         {source.name}
       </Text>
     </>
@@ -95,8 +95,12 @@ const useStyles = makeStyles(({ sizes, spacing }) => ({
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
   },
   name: { flexShrink: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

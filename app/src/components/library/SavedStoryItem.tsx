@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed'
-import { memo } from 'react'
+import { memo, useState } from 'react'
 import { View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { strings } from '../../i18n/tr'
@@ -16,16 +16,20 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: strings.saveButton.unsav
 export const SavedStoryItem = memo(function SavedStoryItem({ story }: { story: StoryCard }) {
   const styles = useStyles()
   const { removeFromSaved } = useSavedStory(story)
+  const [isSwiping, setIsSwiping] = useState(false)
   return (
     <Swipeable
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
       renderRightActions={() => <RemoveIndicator />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={removeFromSaved}
       containerStyle={styles.container}
     >
       <StoryListItem
         story={story}
+        isPressIgnored={isSwiping}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={removeFromSaved}
       />
