@@ -21,7 +21,9 @@ from tests.api_requests import format_ids, get_article_ids, post_view, put_profi
 from tests.factories import create_rss_feed, create_source, create_story
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "20"))
-SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json")
+# Every request carries a valid token; test_authorization.py covers the invalid ones.
+CONFIG = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
+SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json", config=CONFIG)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 CHECKS = [
     not_a_server_error,

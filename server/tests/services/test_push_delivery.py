@@ -2,13 +2,15 @@ from datetime import UTC, datetime, time, timedelta
 from unittest.mock import create_autospec
 
 import pytest
+from sqlalchemy import select
 
 from tests.factories import create_profile, create_story, create_subscriber
 from tests.push_jobs import pop_delivery_jobs, run_delivery_job, run_delivery_jobs
 from tests.queries import list_job_names
-from yelpaze.models import Profile
-from yelpaze.push import PushError, PushGateway, UnregisteredDeviceError
+from yelpaze.models import Notification, Profile
+from yelpaze.push import MAX_CONCURRENT_SEND_COUNT, PushError, PushGateway, UnregisteredDeviceError
 from yelpaze.services.notifications import mark_story_important
+from yelpaze.services.push_delivery import deliver_notification
 
 # 21:00 in Istanbul, one hour before QUIET_HOURS begin there.
 NOW = datetime(2026, 3, 1, 18, tzinfo=UTC)
@@ -71,6 +73,22 @@ def test_quiet_hours_use_time_zone_of_device(db_session, gateway, send_notificat
     send_notification(QUIET_START)
 
     assert list_attempted_device_ids(gateway) == ["ios:berlin"]
+
+
+def test_delivery_stops_when_quiet_hours_begin(db_session, session_factory, gateway):
+    for index in range(MAX_CONCURRENT_SEND_COUNT + 1):
+        create_subscriber(db_session, f"ios:{index}", **QUIET_HOURS)
+    queue_notification(db_session)
+
+    deliver_notification(
+        session_factory,
+        gateway,
+        db_session.scalar(select(Notification.id)),
+        attempt=1,
+        get_now=lambda: QUIET_START if gateway.send.called else NOW,
+    )
+
+    assert 1 <= gateway.send.call_count <= MAX_CONCURRENT_SEND_COUNT
 
 
 def test_push_expires_when_quiet_hours_begin(db_session, gateway, send_notification):

@@ -21,8 +21,16 @@ def complete_openapi_document(generated: dict[str, Any] | str) -> dict[str, Any]
     schemas.update(error_schema.pop("$defs"), ErrorResponse=error_schema)
     for operations in document["paths"].values():
         for operation in operations.values():
+            _declare_uuid_parameters(operation)
             _complete_operation(operation)
     return document
+
+
+def _declare_uuid_parameters(operation: dict[str, Any]) -> None:
+    """APIFlask describes the parameter of `<uuid:story_id>` as any string."""
+    for parameter in operation["parameters"]:
+        if parameter["in"] == "path" and parameter["name"].endswith("_id"):
+            parameter["schema"]["format"] = "uuid"
 
 
 def _complete_operation(operation: dict[str, Any]) -> None:
