@@ -42,6 +42,10 @@ export class FakeServer extends FakeAdapter {
     return this.profilesByToken.get(`token-${this.sessionCount}`)
   }
 
+  getSavedStoryIds(): string[] {
+    return [...this.profile.savedAtByStoryId.keys()]
+  }
+
   createSession() {
     this.sessionCount += 1
     const token = `token-${this.sessionCount}`

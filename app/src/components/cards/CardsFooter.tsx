@@ -48,7 +48,12 @@ function getLoadButtonProps(feed: PagedList<StoryCard>) {
 }
 
 const useStyles = makeStyles(({ spacing }, bottomInset: number) => ({
-  footer: { gap: spacing.lg, padding: spacing.lg, paddingBottom: bottomInset + spacing.lg },
+  footer: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: bottomInset + spacing.lg,
+  },
   // The hint keeps its space, so the carousel's height is the same on every slide.
   invisible: { opacity: 0 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

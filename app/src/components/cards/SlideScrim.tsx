@@ -14,7 +14,7 @@ const GRADIENT_STOPS = [
   { offset: 0.99, opacity: 1 },
 ]
 
-/** Fades an image into the background, behind the status bar and above the slide's text. */
+/** Fades an image into its slide, behind the status bar and above the slide's text. */
 export function SlideScrim() {
   const styles = useStyles()
   const { colors } = useTheme().theme
@@ -28,7 +28,7 @@ export function SlideScrim() {
               <Stop
                 key={offset}
                 offset={offset}
-                stopColor={colors.background}
+                stopColor={colors.cardBackground}
                 stopOpacity={opacity}
               />
             ))}
@@ -41,4 +41,6 @@ export function SlideScrim() {
 }
 
 // The extra point covers the image's last row of pixels when its height is fractional.
-const useStyles = makeStyles({ scrim: { position: 'absolute', inset: 0, bottom: -1 } })
+const useStyles = makeStyles({
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, bottom: -1 },
+})

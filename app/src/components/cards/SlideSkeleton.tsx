@@ -2,12 +2,13 @@ import { makeStyles } from '@rneui/themed'
 import { View } from 'react-native'
 import { strings } from '../../i18n/tr'
 import { Skeleton } from '../Skeleton'
+import { SlideContainer } from './SlideContainer'
 
 export function SlideSkeleton() {
   const styles = useStyles()
   return (
-    <View accessible role="progressbar" aria-label={strings.states.loading} style={styles.fill}>
-      <View style={styles.fill}>
+    <SlideContainer accessible role="progressbar" aria-label={strings.states.loading}>
+      <View style={styles.image}>
         <Skeleton height="100%" radius={0} />
       </View>
       <View style={styles.lines}>
@@ -19,11 +20,11 @@ export function SlideSkeleton() {
         <Skeleton height={6} />
         <Skeleton width="45%" />
       </View>
-    </View>
+    </SlideContainer>
   )
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  fill: { flex: 1 },
-  lines: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  image: { flex: 1 },
+  lines: { gap: spacing.md, padding: spacing.lg },
 }))

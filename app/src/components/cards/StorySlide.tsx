@@ -9,6 +9,7 @@ import { LeaningBar } from '../LeaningBar'
 import { StoryImage } from '../StoryImage'
 import { StoryMetadata } from '../StoryMetadata'
 import { Text } from '../Text'
+import { SlideContainer } from './SlideContainer'
 import { SlideScrim } from './SlideScrim'
 
 // A slide cannot scroll, so its longer texts scale less. The Story screen shows them in full.
@@ -19,7 +20,7 @@ export const StorySlide = memo(function StorySlide({ story }: { story: StoryCard
   const isCompact = useIsCompactHeight()
   const isRead = useAppSelector((state) => selectIsStoryRead(state, story.id))
   return (
-    <>
+    <SlideContainer>
       <View style={styles.image}>
         <StoryImage
           imageUrl={story.imageUrl}
@@ -63,13 +64,13 @@ export const StorySlide = memo(function StorySlide({ story }: { story: StoryCard
           <LeaningBar counts={story} sourceCount={story.sourceCount} />
         </View>
       </View>
-    </>
+    </SlideContainer>
   )
 })
 
 const useStyles = makeStyles(({ spacing, typography }) => ({
   image: { flex: 1 },
-  body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   credit: { lineHeight: typography.body.lineHeight },
   chart: { marginTop: spacing.sm },
 }))

@@ -74,8 +74,8 @@ export function SwipeableStorySlide({ story }: { story: StoryCard }) {
   )
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ spacing }) => ({
   container: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   indicator: { position: 'absolute', left: spacing.lg },
-  slide: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  slide: { flex: 1, overflow: 'hidden' },
 }))

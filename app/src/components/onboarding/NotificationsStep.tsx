@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed'
 import { View } from 'react-native'
 import { strings } from '../../i18n/tr'
+import { useIsCompactHeight } from '../../lib/useIsCompactHeight'
 import { useAppDispatch } from '../../store/hooks'
 import { enableNotifications } from '../../store/profileThunks'
 import { Button } from '../Button'
@@ -15,6 +16,7 @@ const stepStrings = strings.onboarding.notifications
 export function NotificationsStep({ onComplete }: { onComplete: () => void }) {
   const styles = useStyles()
   const dispatch = useAppDispatch()
+  const isCompact = useIsCompactHeight()
 
   function allowNotifications(): void {
     void dispatch(enableNotifications())
@@ -34,9 +36,11 @@ export function NotificationsStep({ onComplete }: { onComplete: () => void }) {
       }
     >
       <RowList>
-        <View style={styles.preview}>
-          <NotificationPreview message={stepStrings.exampleMessage} />
-        </View>
+        {!isCompact && (
+          <View style={styles.preview}>
+            <NotificationPreview message={stepStrings.exampleMessage} />
+          </View>
+        )}
         <ListRow icon="flash-outline" title={stepStrings.dailyLimit} />
         <ListRow icon="moon-outline" title={stepStrings.quietHours} />
       </RowList>

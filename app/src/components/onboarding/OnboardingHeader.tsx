@@ -53,6 +53,6 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
   },
   mark: { width: sizes.touchTarget },
-  track: { height: 4, borderRadius: radii.pill, backgroundColor: colors.mutedBackground },
+  track: { height: 4, borderRadius: radii.pill, backgroundColor: colors.raisedBackground },
   progress: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.primary },
 }))

@@ -1,6 +1,6 @@
 import { makeStyles } from '@rneui/themed'
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useEffect, type ReactNode } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useIsCompactHeight } from '../../lib/useIsCompactHeight'
 import { FormContainer } from '../FormContainer'
@@ -24,6 +24,12 @@ export function OnboardingStep({
 }: OnboardingStepProps) {
   const isCompact = useIsCompactHeight()
   const styles = useStyles(isCompact)
+
+  // Steps are not routes, so a screen reader does not report the change by itself.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title)
+  }, [title])
+
   return (
     <FormContainer footer={footer}>
       <Animated.View entering={FadeIn} style={styles.content}>

@@ -31,8 +31,8 @@ export const feed = {
     },
     notifications: {
       title: 'Önemli gelişmeleri\nkaçırma.',
-      message: 'Yalnızca gerçekten önemli bir şey olduğunda haber veririz.',
-      exampleMessage: 'Önemli bir gelişme olduğunda bildirimin böyle görünecek.',
+      message: 'Yalnızca gerçekten bilmen gereken bir şey olduğunda haber veririz.',
+      exampleMessage: 'Örnek: Fırtına nedeniyle deniz seferleri iptal edildi',
       dailyLimit: 'Günde en fazla 3 bildirim',
       quietHours: 'Sessiz saatleri sen belirlersin',
       allow: 'Bildirimleri aç',
@@ -58,7 +58,7 @@ export const feed = {
     compare: 'Kaynakları karşılaştır',
     previous: 'Önceki haber',
     next: 'Sonraki haber',
-    gestureHint: '↑ Sonraki haber   ·   → Kaydet',
+    gestureHint: 'Yukarı kaydır: sonraki · Sağa kaydır: kaydet',
     nextPageFailed: 'Sonraki haberler yüklenemedi',
     end: {
       message: 'Akışındaki bütün haberleri gördün.',
