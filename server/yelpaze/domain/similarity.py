@@ -14,7 +14,8 @@ SIMILARITY_THRESHOLD = 0.82
 # Gold prices, weather and lottery results recur daily in the same words, so beyond this gap
 # matching text is weak evidence and each further hour lowers the logit.
 SAME_DAY_GAP_HOURS = 16
-NEXT_DAY_PENALTY_PER_HOUR = 0.4
+NEXT_DAY_PENALTY_PER_HOUR = 0.5
+# Within this gap, another source's identical title joins whatever the summaries say.
 IDENTICAL_TITLE_GAP_HOURS = 20
 
 
