@@ -25,14 +25,14 @@ export function FollowedTagList() {
       <EmptyState
         icon="pricetags-outline"
         title={strings.followedTags.emptyTitle}
-        message={strings.explore.followHint}
+        message={strings.followedTags.description}
         action={EXPLORE_ACTION}
       />
     )
   }
   return (
     <>
-      <Text color="textSecondary">{strings.explore.followHint}</Text>
+      <Text color="textSecondary">{strings.followedTags.description}</Text>
       <RowSection title={strings.followedTags.count(followedTags.length, MAX_FOLLOWED_TAG_COUNT)}>
         {[...tagsBySlug.values()].map((tag) => (
           <TagRow key={tag.slug} tag={tag} />

@@ -1,0 +1,155 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import { buildTag } from './support/builders'
+import { advanceTime, createEnvironment } from './support/environment'
+import { buildErrorReply } from './support/fakeAdapter'
+import { pressHardwareBack } from './support/hardwareBack'
+import { renderApp } from './support/renderApp'
+
+async function searchTags(text) {
+  fireEvent.changeText(screen.getByPlaceholderText('Etiket ara'), text)
+  // The first step ends the debounce; the second answers the request.
+  await advanceTime(300)
+  await advanceTime()
+}
+
+test('a category opens its feed', async () => {
+  const app = await renderApp(await createEnvironment(), '/explore')
+
+  fireEvent.press(screen.getByRole('button', { name: 'Bilim' }))
+  await advanceTime()
+
+  expect(app.getPathname()).toBe('/category/science')
+})
+
+describe('popular tags', () => {
+  test('replace their skeleton and show their story counts', async () => {
+    const environment = await createEnvironment()
+    environment.server.setReply('GET /tags/popular', { items: [buildTag({ storyCount: 14 })] })
+    const sendReply = environment.server.delayNextReply('GET /tags/popular')
+    await renderApp(environment, '/explore')
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen()
+
+    sendReply()
+    await advanceTime()
+
+    expect(screen.getByText('14 haber')).toBeOnTheScreen()
+  })
+
+  test('explain an empty list', async () => {
+    await renderApp(await createEnvironment(), '/explore')
+
+    expect(screen.getByText('Henüz öne çıkan etiket yok')).toBeOnTheScreen()
+  })
+
+  test('load on retry after a failure', async () => {
+    const environment = await createEnvironment()
+    environment.server.setReply('GET /tags/popular', buildErrorReply(503, 'database_unavailable'))
+    await renderApp(environment, '/explore')
+    environment.server.setReply('GET /tags/popular', { items: [buildTag({ label: 'Vapur' })] })
+
+    fireEvent.press(screen.getByText('Tekrar dene'))
+    await advanceTime()
+
+    expect(screen.getByText('Vapur')).toBeOnTheScreen()
+  })
+
+  test('reload on pull to refresh', async () => {
+    const environment = await createEnvironment()
+    await renderApp(environment, '/explore')
+    environment.server.setReply('GET /tags/popular', { items: [buildTag({ label: 'Vapur' })] })
+
+    act(() => screen.getByTestId('explore-overview').props.refreshControl.props.onRefresh())
+    await advanceTime()
+
+    expect(screen.getByText('Vapur')).toBeOnTheScreen()
+  })
+})
+
+describe('the follow button', () => {
+  const tag = buildTag({ slug: 'vapur', label: 'Vapur' })
+  const getFollowButton = () => screen.getByRole('checkbox', { name: 'Vapur etiketini takip et' })
+
+  test('follows a tag', async () => {
+    const environment = await createEnvironment()
+    environment.server.setReply('GET /tags/popular', { items: [tag] })
+    await renderApp(environment, '/explore')
+
+    fireEvent.press(getFollowButton())
+    await advanceTime()
+
+    expect(getFollowButton()).toBeChecked()
+    expect([...environment.server.profile.tagSlugs]).toEqual(['vapur'])
+  })
+
+  test('unfollows a followed tag', async () => {
+    const environment = await createEnvironment({ followedTags: [tag] })
+    environment.server.setReply('GET /tags/popular', { items: [tag] })
+    await renderApp(environment, '/explore')
+
+    fireEvent.press(getFollowButton())
+    await advanceTime()
+
+    expect(getFollowButton()).not.toBeChecked()
+    expect([...environment.server.profile.tagSlugs]).toEqual([])
+  })
+})
+
+describe('tag search', () => {
+  test('shows a hint and sends no request for one character', async () => {
+    const environment = await createEnvironment()
+    await renderApp(environment, '/explore')
+
+    await searchTags('i')
+
+    expect(screen.getByText('Aramak için en az 2 harf yaz.')).toBeOnTheScreen()
+    expect(environment.server.getRequests('GET /tags')).toEqual([])
+  })
+
+  test('lists the matches of two characters', async () => {
+    const environment = await createEnvironment()
+    environment.server.setReply('GET /tags', { items: [buildTag({ label: 'İzmir' })] })
+    await renderApp(environment, '/explore')
+
+    await searchTags('iz')
+
+    expect(environment.server.getRequests('GET /tags')[0].params).toEqual({ prefix: 'iz' })
+    expect(screen.getByText('İzmir')).toBeOnTheScreen()
+  })
+
+  test('leads from an empty result back to the categories', async () => {
+    await renderApp(await createEnvironment(), '/explore')
+    await searchTags('zzz')
+    expect(screen.getByText('Etiket bulunamadı')).toBeOnTheScreen()
+
+    fireEvent.press(screen.getByText('Öne çıkanlara dön'))
+    await advanceTime()
+
+    expect(screen.getByRole('button', { name: 'Bilim' })).toBeOnTheScreen()
+  })
+
+  test('shows the offline state until the connection returns', async () => {
+    const environment = await createEnvironment()
+    environment.server.setReply('GET /tags', { items: [buildTag({ label: 'İzmir' })] })
+    await renderApp(environment, '/explore')
+    await environment.setConnected(false)
+    await searchTags('iz')
+    expect(screen.getByText('Çevrimdışı')).toBeOnTheScreen()
+
+    await environment.setConnected(true)
+
+    expect(screen.getByText('İzmir')).toBeOnTheScreen()
+  })
+})
+
+if (Platform.OS === 'android') {
+  test('the hardware back button clears the search and stays on the tab', async () => {
+    const app = await renderApp(await createEnvironment(), '/explore')
+    await searchTags('iz')
+
+    await pressHardwareBack()
+
+    expect(screen.getByPlaceholderText('Etiket ara')).toHaveDisplayValue('')
+    expect(app.getPathname()).toBe('/explore')
+  })
+}
