@@ -39,6 +39,10 @@ export function RssFeedFields({ control, polledRssFeeds }: RssFeedFieldsProps) {
               name={`rssFeeds.${index}.url`}
               label={texts.rssUrl(index + 1)}
               placeholder={texts.rssUrlPlaceholder}
+              // The URL wraps, because its end is what tells a source's RSS feeds apart.
+              multiline
+              submitBehavior="blurAndSubmit"
+              style={styles.urlInput}
               {...URL_INPUT_PROPS}
             />
             {polledRssFeed && <RssFeedStatus rssFeed={polledRssFeed} />}
@@ -73,7 +77,8 @@ export function RssFeedFields({ control, polledRssFeeds }: RssFeedFieldsProps) {
   )
 }
 
-const useStyles = makeStyles(({ spacing }) => ({
+const useStyles = makeStyles(({ sizes, spacing }) => ({
+  urlInput: { minHeight: sizes.touchTarget },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -41,7 +41,7 @@ export const editor = {
     working: 'Çalışan kaynaklar',
     workingCountLabel: (workingCount: number, activeCount: number) =>
       `${activeCount} etkin kaynaktan ${workingCount} tanesi çalışıyor`,
-    skewWarning: 'Çalışmayan kaynaklar, haberlerdeki dağılımı eksik gösterir.',
+    skewWarning: 'Çalışmayan kaynaklar dağılımı çarpıtır.',
     inactiveSection: 'Devre dışı',
     emptyTitle: 'Henüz kaynak yok',
     emptyMessage: 'İlk kaynağı eklediğinde haberleri birkaç dakika içinde gelmeye başlar.',
@@ -132,7 +132,7 @@ export const editor = {
     emptyMessage: 'Kaynaklar tarandıkça haberler burada listelenir.',
     refresh: 'Yenile',
     noMatchTitle: 'Eşleşen haber yok',
-    noMatchMessage: 'Başlıkta geçen başka bir sözcükle aramayı dene.',
+    noMatchMessage: 'Başka bir sözcükle aramayı dene.',
     showAll: 'Aramadan çık',
   },
 
