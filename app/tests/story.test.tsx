@@ -95,7 +95,7 @@ describe('coverage', () => {
     const initialCount = countHeadlines()
 
     fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView).at(-1), {
-      nativeEvent: { contentOffset: { y: 900 } },
+      nativeEvent: { contentOffset: { y: 900 }, layoutMeasurement: { height: 844 } },
     })
     await advanceTime()
 

@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed'
 import { useScrollToTop } from 'expo-router'
 import { useRef, type ReactNode } from 'react'
-import type { FlatList, ListRenderItem } from 'react-native'
+import { View, type FlatList, type ListRenderItem } from 'react-native'
 import Animated, { LinearTransition } from 'react-native-reanimated'
 import { strings } from '../../i18n/tr'
 import type { StoryCard } from '../../lib/api/schema'
@@ -41,7 +41,7 @@ export function LibraryList({
 
   const header = (
     <>
-      {banner}
+      {banner ? <View style={styles.banner}>{banner}</View> : null}
       <HeadingRow style={styles.heading}>
         <SectionLabel spaced={false}>{strings.counts.stories(items.length)}</SectionLabel>
         {headerAccessory}
@@ -72,5 +72,6 @@ export function LibraryList({
 
 const useStyles = makeStyles(({ sizes, spacing }) => ({
   header: { marginBottom: -spacing.md },
+  banner: { marginTop: spacing.xs },
   heading: { minHeight: sizes.touchTarget },
 }))

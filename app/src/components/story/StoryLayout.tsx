@@ -48,6 +48,8 @@ export function StoryLayout({
   const headerHeight = sizes.touchTarget + 2 * spacing.md
 
   function updateHeader({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    // A hidden scroll view has no size, and its offset then reads as 0.
+    if (nativeEvent.layoutMeasurement.height === 0) return
     const offsetPastCover = nativeEvent.contentOffset.y + headerHeight - coverHeight
     setIsPastCover(offsetPastCover > 0)
     setIsPastHeadline(offsetPastCover > headlineHeight)
