@@ -1,5 +1,6 @@
 """The background worker: its jobs and their schedule."""
 
+import asyncio
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
@@ -13,17 +14,21 @@ from yelpaze.ingestion import polling
 from yelpaze.ingestion.rss_fetcher import RssFetcher
 from yelpaze.push import PushGateway
 from yelpaze.services import push_delivery, retention, source_stories
-from yelpaze.services.jobs import JobName
+from yelpaze.services.jobs import JobName, JobQueue
 from yelpaze.services.sources import request_poll
 
 STATEMENT_TIMEOUT = timedelta(minutes=2)
-# Above 1, so that a push never waits for a poll.
-CONCURRENT_JOB_COUNT = 6
+CONCURRENT_JOBS_PER_QUEUE = 3
 # For jobs that no schedule repeats soon. The delays add up to about half an hour.
 JOB_RETRY = RetryStrategy(max_attempts=20, linear_wait=10)
+# A worker that starts this long after a job's scheduled time still runs it, once.
+MAX_SCHEDULE_DELAY = timedelta(days=1)
 
 # Holds the task definitions; `run_worker` gives it the database's address.
-job_queue = App(connector=PsycopgConnector())
+job_queue = App(
+    connector=PsycopgConnector(),
+    periodic_defaults={"max_delay": MAX_SCHEDULE_DELAY.total_seconds()},
+)
 
 
 @dataclass(frozen=True)
@@ -66,7 +71,7 @@ def deliver_notification(job_context: JobContext, notification_id: str, attempt:
 
 
 @job_queue.periodic(cron="0 1 * * *")
-@job_queue.task(name="apply_retention", pass_context=True, retry=JOB_RETRY)
+@job_queue.task(name=JobName.APPLY_RETENTION, pass_context=True, retry=JOB_RETRY)
 def apply_retention(job_context: JobContext, timestamp: int) -> None:
     session_factory = get_worker_context(job_context).session_factory
     with session_factory.begin() as db_session:
@@ -76,7 +81,7 @@ def apply_retention(job_context: JobContext, timestamp: int) -> None:
 
 
 @job_queue.periodic(cron="* * * * * */15")
-@job_queue.task(name="retry_stalled_jobs", pass_context=True)
+@job_queue.task(name="retry_stalled_jobs", queue=JobQueue.URGENT, pass_context=True)
 async def retry_stalled_jobs(job_context: JobContext, timestamp: int) -> None:
     """Requeue the jobs of workers that have stopped sending heartbeats. Runs every 15 seconds."""
     job_manager = job_context.app.job_manager
@@ -96,10 +101,29 @@ def run_worker(
     context = WorkerContext(create_session_factory(engine), rss_fetcher, push_gateway)
     with context.session_factory.begin() as db_session:
         request_poll(db_session)
-    with job_queue.replace_connector(PsycopgConnector(conninfo=settings.database_url)):
-        job_queue.run_worker(
-            concurrency=CONCURRENT_JOB_COUNT,
-            delete_jobs="always",
-            additional_context={"worker_context": context},
-            install_signal_handlers=install_signal_handlers,
-        )
+    connector = PsycopgConnector(conninfo=settings.database_url, min_size=1, max_size=2)
+    with job_queue.replace_connector(connector):
+        asyncio.run(_consume_queues(context, install_signal_handlers))
+
+
+async def _consume_queues(context: WorkerContext, install_signal_handlers: bool) -> None:
+    """Run one consumer per queue. When one stops, the others finish their jobs and stop too."""
+    async with job_queue.open_async():
+        consumers = [
+            asyncio.create_task(
+                job_queue.run_worker_async(
+                    queues=[queue],
+                    concurrency=CONCURRENT_JOBS_PER_QUEUE,
+                    delete_jobs="always",
+                    additional_context={"worker_context": context},
+                    # A signal can have only one handler.
+                    install_signal_handlers=install_signal_handlers and queue is JobQueue.DEFAULT,
+                )
+            )
+            for queue in JobQueue
+        ]
+        stopped, running = await asyncio.wait(consumers, return_when=asyncio.FIRST_COMPLETED)
+        for consumer in running:
+            consumer.cancel()
+        await asyncio.gather(*running, return_exceptions=True)
+        await asyncio.gather(*stopped)

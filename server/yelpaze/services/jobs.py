@@ -14,6 +14,14 @@ class JobName(StrEnum):
     POLL_RSS_FEEDS = "poll_rss_feeds"
     RECOMPUTE_SOURCE_STORIES = "recompute_source_stories"
     DELIVER_NOTIFICATION = "deliver_notification"
+    APPLY_RETENTION = "apply_retention"
+
+
+class JobQueue(StrEnum):
+    """The worker has separate threads for each, so an urgent job never waits for a poll."""
+
+    DEFAULT = "default"
+    URGENT = "urgent"
 
 
 def enqueue_job(
@@ -21,4 +29,6 @@ def enqueue_job(
 ) -> None:
     """The job is committed or rolled back together with `db_session`."""
     connection = db_session.connection().connection.driver_connection
-    _job_queue.configure_task(name, connection=connection, schedule_at=run_at).defer(**arguments)
+    queue = JobQueue.URGENT if name is JobName.DELIVER_NOTIFICATION else JobQueue.DEFAULT
+    task = _job_queue.configure_task(name, queue=queue, connection=connection, schedule_at=run_at)
+    task.defer(**arguments)
