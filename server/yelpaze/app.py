@@ -36,6 +36,8 @@ from yelpaze.services.tokens import load_token_key
 
 # Below the app's request timeout of 10 s, so that the app gets an answer.
 STATEMENT_TIMEOUT = timedelta(seconds=8)
+# Higher levels cost much more CPU time than they save in size.
+GZIP_LEVEL = 3
 
 BLUEPRINTS = (
     health.blueprint,
@@ -60,12 +62,18 @@ def create_app(
     engine = engine or create_database_engine(settings.database_url, STATEMENT_TIMEOUT)
     app = APIFlask(__name__, title="Yelpaze", version=version("yelpaze"), docs_path=None)
     app.config.update(
-        MAX_CONTENT_LENGTH=MAX_BODY_BYTES, OPENAPI_VERSION="3.1.0", AUTO_SERVERS=False
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        COMPRESS_LEVEL=GZIP_LEVEL,
+        OPENAPI_VERSION="3.1.0",
+        AUTO_SERVERS=False,
     )
     app.json = PydanticJsonProvider(app)
     app.extensions["yelpaze"] = ApiContext(
         settings=settings,
         session_factory=create_session_factory(engine),
+        autocommit_session_factory=create_session_factory(
+            engine.execution_options(isolation_level="AUTOCOMMIT")
+        ),
         token_key=load_token_key(settings.signing_key),
         is_push_configured=push_gateway is not None,
     )

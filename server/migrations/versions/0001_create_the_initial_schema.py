@@ -233,11 +233,20 @@ def upgrade() -> None:
     op.create_table(
         "tags",
         sa.Column("slug", sa.Text(), nullable=False),
-        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(collation="tr-x-icu"), nullable=False),
         sa.Column("story_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "words",
+            postgresql.TSVECTOR(),
+            sa.Computed("array_to_tsvector(string_to_array(slug, '-'))", persisted=True),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("slug", name=op.f("pk_tags")),
     )
-    op.create_index(op.f("ix_tags_story_count"), "tags", ["story_count"], unique=False)
+    op.create_index(
+        "ix_tags_popularity", "tags", [sa.literal_column("story_count DESC"), "label"], unique=False
+    )
+    op.create_index(op.f("ix_tags_words"), "tags", ["words"], unique=False, postgresql_using="gin")
     op.create_table(
         "articles",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -444,11 +453,23 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["story_id"], ["stories.id"], name=op.f("fk_view_events_story_id")),
         sa.PrimaryKeyConstraint("profile_id", "id", name=op.f("pk_view_events")),
     )
+    op.create_index(
+        op.f("ix_view_events_profile_id_viewed_at"),
+        "view_events",
+        ["profile_id", "viewed_at"],
+        unique=False,
+        postgresql_include=["story_id", "article_id"],
+    )
     op.create_index(op.f("ix_view_events_viewed_at"), "view_events", ["viewed_at"], unique=False)
 
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_view_events_viewed_at"), table_name="view_events")
+    op.drop_index(
+        op.f("ix_view_events_profile_id_viewed_at"),
+        table_name="view_events",
+        postgresql_include=["story_id", "article_id"],
+    )
     op.drop_table("view_events")
     op.drop_index(op.f("ix_push_deliveries_device_id_reserved_at"), table_name="push_deliveries")
     op.drop_table("push_deliveries")
@@ -464,7 +485,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_articles_story_id"), table_name="articles")
     op.drop_index(op.f("ix_articles_source_id_published_at"), table_name="articles")
     op.drop_table("articles")
-    op.drop_index(op.f("ix_tags_story_count"), table_name="tags")
+    op.drop_index(op.f("ix_tags_words"), table_name="tags", postgresql_using="gin")
+    op.drop_index("ix_tags_popularity", table_name="tags")
     op.drop_table("tags")
     op.drop_index(
         op.f("ix_stories_tag_slugs"),

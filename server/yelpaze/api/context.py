@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 import jwt
-from flask import current_app, g
+from flask import current_app, g, request
 from sqlalchemy.orm import Session, sessionmaker
 
 from yelpaze.config import Settings
@@ -13,6 +13,7 @@ from yelpaze.config import Settings
 class ApiContext:
     settings: Settings
     session_factory: sessionmaker[Session]
+    autocommit_session_factory: sessionmaker[Session]
     token_key: jwt.Key
     is_push_configured: bool
 
@@ -23,9 +24,16 @@ def get_api_context() -> ApiContext:
 
 
 def get_db_session() -> Session:
-    """Return the request's db_session. Whatever the view does not commit is rolled back."""
+    """Return the request's db_session. Whatever the view does not commit is rolled back.
+
+    A GET only reads, so it has no transaction. That saves two round trips, and keeps the prepared
+    statements, which psycopg discards on a rollback.
+    """
     if "db_session" not in g:
-        g.db_session = get_api_context().session_factory()
+        context = get_api_context()
+        is_read = request.method == "GET"
+        session_factory = context.autocommit_session_factory if is_read else context.session_factory
+        g.db_session = session_factory()
     db_session: Session = g.db_session
     return db_session
 

@@ -72,9 +72,11 @@ def list_merge_candidates(story_id: UUID) -> StoryList:
 @blueprint.output(StoryCard)
 @blueprint.doc(responses=[409])
 def preview_merge(story_id: UUID, query: StoryMerge) -> StoryCard:
-    card = story_editing.preview_merge(
-        get_db_session(), story_id, query.target_story_id, datetime.now(UTC)
-    )
+    # The preview writes and rolls back, so it needs the transaction that a GET lacks.
+    with get_api_context().session_factory() as db_session:
+        card = story_editing.preview_merge(
+            db_session, story_id, query.target_story_id, datetime.now(UTC)
+        )
     return StoryCard.model_validate(card)
 
 

@@ -33,6 +33,10 @@ class ViewEvent(Base):
     """An opened story or, with `article_id`, an opened article."""
 
     __tablename__ = "view_events"
+    # One reader's events are spread over the table, so the index holds every column that is read.
+    __table_args__ = (
+        Index(None, "profile_id", "viewed_at", postgresql_include=["story_id", "article_id"]),
+    )
 
     profile_id: Mapped[ProfileKey]
     id: Mapped[UUID] = mapped_column(primary_key=True)

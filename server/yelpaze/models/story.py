@@ -4,12 +4,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, desc
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from yelpaze.domain.categories import Category
-from yelpaze.models.base import Base, UuidPrimaryKey
+from yelpaze.models.base import TURKISH_COLLATION, Base, UuidPrimaryKey
 
 
 class StoryStatus(StrEnum):
@@ -80,7 +80,14 @@ class Story(Base):
 
 class Tag(Base):
     __tablename__ = "tags"
+    __table_args__ = (
+        Index("ix_tags_popularity", desc("story_count"), "label"),
+        Index(None, "words", postgresql_using="gin"),
+    )
 
     slug: Mapped[str] = mapped_column(primary_key=True)
-    label: Mapped[str]
-    story_count: Mapped[int] = mapped_column(default=0, index=True)
+    label: Mapped[str] = mapped_column(Text(collation=TURKISH_COLLATION))
+    story_count: Mapped[int] = mapped_column(default=0)
+    words: Mapped[str] = mapped_column(
+        TSVECTOR, Computed("array_to_tsvector(string_to_array(slug, '-'))", persisted=True)
+    )

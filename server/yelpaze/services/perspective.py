@@ -5,9 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
-from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import Session, contains_eager
+from sqlalchemy import bindparam, func, select, true
+from sqlalchemy.orm import Session
 
 from yelpaze.domain.categories import Category
 from yelpaze.domain.leaning import (
@@ -19,10 +18,59 @@ from yelpaze.domain.leaning import (
     count_by_bucket,
 )
 from yelpaze.models import Article, Source, Story, ViewEvent
+from yelpaze.services.stories import NEWEST_FIRST, SELECT_ARTICLE_ROWS, load_rows
 
 ANALYSIS_PERIOD = timedelta(days=30)
 MIN_OPEN_COUNT = 10
 MAX_SUGGESTION_COUNT = 3
+# Suggestions come from the stories of this many latest view events.
+SUGGESTION_VIEW_COUNT = 30
+
+IS_OWN_VIEW = ViewEvent.profile_id == bindparam("profile_id")
+IS_IN_PERIOD = ViewEvent.viewed_at >= bindparam("period_start")
+IS_ARTICLE_VIEW = ViewEvent.article_id.is_not(None)
+
+# One row per story and source. The story is the article's, which follows merges and splits.
+SELECT_OPENED_PAIRS = (
+    select(Source.leaning, Story.category, func.count())
+    .join_from(ViewEvent, Article, Article.id == ViewEvent.article_id)
+    .join(Article.source)
+    .join(Story, Story.id == Article.story_id)
+    .where(IS_OWN_VIEW, IS_IN_PERIOD, IS_ARTICLE_VIEW)
+    .group_by(Story.id, Source.id)
+)
+
+LATEST_OPENED_STORY_IDS = (
+    select(Story.resolved_id)
+    .join_from(ViewEvent, Story, Story.id == ViewEvent.story_id)
+    .where(IS_OWN_VIEW, IS_IN_PERIOD)
+    .order_by(ViewEvent.viewed_at.desc())
+    .limit(SUGGESTION_VIEW_COUNT)
+)
+OPENED_STORIES = (
+    select(Story.id, Story.feed_rank)
+    .where(Story.id.in_(LATEST_OPENED_STORY_IDS))
+    # Sorted here too, so that articles are read only until there are enough suggestions.
+    .order_by(Story.feed_rank.desc(), Story.id)
+    .subquery()
+)
+NEWEST_UNREAD_ARTICLE = (
+    SELECT_ARTICLE_ROWS.where(
+        Article.story_id == OPENED_STORIES.c.id,
+        Article.id.not_in(select(ViewEvent.article_id).where(IS_OWN_VIEW, IS_ARTICLE_VIEW)),
+        Source.active,
+        Source.leaning.in_(bindparam("leanings")),
+    )
+    .order_by(*NEWEST_FIRST)
+    .limit(1)
+    .lateral()
+)
+SELECT_SUGGESTIONS = (
+    select(NEWEST_UNREAD_ARTICLE)
+    .join_from(OPENED_STORIES, NEWEST_UNREAD_ARTICLE, true())
+    .order_by(OPENED_STORIES.c.feed_rank.desc(), OPENED_STORIES.c.id)
+    .limit(MAX_SUGGESTION_COUNT)
+)
 
 
 @dataclass(frozen=True)
@@ -40,7 +88,7 @@ class ReadingAnalysis:
     balance_index: float | None
     balance: Balance | None
     categories: list[CategoryCount]
-    suggestions: list[Article]
+    suggestions: list[dict[str, object]]
 
 
 @dataclass(frozen=True)
@@ -50,23 +98,18 @@ class ReadingSummary:
 
 
 def summarize_reading(db_session: Session, profile_id: UUID, now: datetime) -> ReadingSummary:
-    period_start = now - ANALYSIS_PERIOD
-    # The story is reached through the article, which follows merges and splits.
-    opens = db_session.execute(
-        select(Article.story_id, Article.source_id, Source.leaning, Story.category)
-        .join_from(ViewEvent, Article, Article.id == ViewEvent.article_id)
-        .join(Article.source)
-        .join(Story, Story.id == Article.story_id)
-        .where(ViewEvent.profile_id == profile_id, ViewEvent.viewed_at >= period_start)
-    ).all()
+    parameters = {"profile_id": profile_id, "period_start": now - ANALYSIS_PERIOD}
+    pairs = db_session.execute(SELECT_OPENED_PAIRS, parameters).all()
+    opens = [
+        (leaning, category) for leaning, category, open_count in pairs for _ in range(open_count)
+    ]
     if len(opens) < MIN_OPEN_COUNT:
         return ReadingSummary(len(opens), analysis=None)
 
-    bucket_counts = count_by_bucket(row.leaning for row in opens)
+    bucket_counts = count_by_bucket(leaning for leaning, _ in opens)
     least_read_bucket = min(Bucket, key=lambda bucket: bucket_counts[bucket])
-    leanings_by_pair = {(row.story_id, row.source_id): row.leaning for row in opens}
-    balance_index = calculate_balance_index(leanings_by_pair.values())
-    category_counts = Counter(sorted(row.category for row in opens))
+    balance_index = calculate_balance_index([leaning for leaning, _, _ in pairs])
+    category_counts = Counter(sorted(category for _, category in opens))
     analysis = ReadingAnalysis(
         left_count=bucket_counts[Bucket.LEFT],
         centre_count=bucket_counts[Bucket.CENTRE],
@@ -75,34 +118,11 @@ def summarize_reading(db_session: Session, profile_id: UUID, now: datetime) -> R
         balance_index=balance_index,
         balance=None if balance_index is None else classify_balance(balance_index),
         categories=[CategoryCount(*entry) for entry in category_counts.most_common()],
-        suggestions=_suggest_articles(db_session, profile_id, least_read_bucket, period_start),
+        suggestions=load_rows(
+            db_session,
+            SELECT_SUGGESTIONS,
+            leanings=LEANINGS_BY_BUCKET[least_read_bucket],
+            **parameters,
+        ),
     )
     return ReadingSummary(len(opens), analysis)
-
-
-def _suggest_articles(
-    db_session: Session, profile_id: UUID, bucket: Bucket, period_start: datetime
-) -> list[Article]:
-    """Return one unread article from `bucket` for each of the top stories that were opened."""
-    opened_story_ids = (
-        select(Story.resolved_id)
-        .join(ViewEvent, ViewEvent.story_id == Story.id)
-        .where(ViewEvent.profile_id == profile_id, ViewEvent.viewed_at >= period_start)
-    )
-    is_read = exists().where(ViewEvent.profile_id == profile_id, ViewEvent.article_id == Article.id)
-    statement = (
-        select(Article)
-        .join(Article.source)
-        .join(Story, Story.id == Article.story_id)
-        .options(contains_eager(Article.source))
-        .where(
-            Article.story_id.in_(opened_story_ids),
-            Source.active,
-            Source.leaning.in_(LEANINGS_BY_BUCKET[bucket]),
-            ~is_read,
-        )
-        .ext(distinct_on(Story.feed_rank, Story.id))
-        .order_by(Story.feed_rank.desc(), Story.id, Article.published_at.desc())
-        .limit(MAX_SUGGESTION_COUNT)
-    )
-    return list(db_session.scalars(statement))

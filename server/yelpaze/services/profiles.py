@@ -5,13 +5,19 @@ from dataclasses import dataclass
 from datetime import time
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from yelpaze.domain.categories import Category
 from yelpaze.errors import ErrorCode, YelpazeError
 from yelpaze.models import Profile, Role, Tag, ThemePreference
 from yelpaze.models.profile import MAX_FOLLOWED_TAG_COUNT
+
+SELECT_PROFILE = select(Profile).where(Profile.id == bindparam("profile_id"))
+LOCK_PROFILE = SELECT_PROFILE.with_for_update().execution_options(populate_existing=True)
+LOCK_DEVICE_ID = select(
+    func.pg_advisory_xact_lock(func.hashtextextended(bindparam("device_id"), 0))
+)
 
 
 @dataclass(frozen=True)
@@ -35,22 +41,24 @@ def create_profile(db_session: Session, role: Role) -> Profile:
 
 def lock_profile(db_session: Session, profile_id: UUID) -> Profile:
     """Serialise one reader's writes, and keep the profile from being deleted under them."""
-    profile = db_session.get(Profile, profile_id, with_for_update=True, populate_existing=True)
+    profile = db_session.scalar(LOCK_PROFILE, {"profile_id": profile_id})
     if profile is None:
         raise YelpazeError(ErrorCode.UNAUTHORIZED, "The token's profile was deleted")
     return profile
 
 
-def lock_profiles(db_session: Session, condition: ColumnElement[bool]) -> None:
+def lock_profiles(db_session: Session, condition: ColumnElement[bool]) -> set[UUID]:
     """Lock in id order, so that transactions that lock several profiles cannot deadlock."""
-    db_session.execute(select(Profile.id).where(condition).order_by(Profile.id).with_for_update())
+    statement = select(Profile.id).where(condition).order_by(Profile.id).with_for_update()
+    return set(db_session.scalars(statement))
 
 
 def update_profile(db_session: Session, profile_id: UUID, values: ProfileValues) -> Profile:
     if values.push_device_id is not None:
         _release_device_id(db_session, values.push_device_id, profile_id)
     profile = lock_profile(db_session, profile_id)
-    db_session.execute(update(Profile).where(Profile.id == profile_id).values(vars(values)))
+    for name, value in vars(values).items():
+        setattr(profile, name, value)
     return profile
 
 
@@ -87,9 +95,7 @@ def delete_device_ids(db_session: Session, device_ids: Collection[str]) -> None:
 
 def _release_device_id(db_session: Session, device_id: str, new_owner_id: UUID) -> None:
     """Take `device_id` from any other profile. The lock orders simultaneous claims of it."""
-    db_session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(device_id, 0))))
+    db_session.execute(LOCK_DEVICE_ID, {"device_id": device_id})
     is_owner = Profile.push_device_id == device_id
-    lock_profiles(db_session, is_owner | (Profile.id == new_owner_id))
-    db_session.execute(
-        update(Profile).where(is_owner, Profile.id != new_owner_id).values(push_device_id=None)
-    )
+    if lock_profiles(db_session, is_owner | (Profile.id == new_owner_id)) != {new_owner_id}:
+        db_session.execute(update(Profile).where(is_owner).values(push_device_id=None))

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Subquery, delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import distinct_on, insert
 from sqlalchemy.orm import Session, aliased
 
@@ -19,17 +19,35 @@ from yelpaze.services.stories import (
 
 MAX_SAVED_STORY_COUNT = 500
 
+# The profile's newest change per story, taking merged stories as their target.
+LATEST_CHANGES = (
+    select(Story.resolved_id, SavedStory.is_saved, SavedStory.changed_at)
+    .join(Story, Story.id == SavedStory.story_id)
+    .where(SavedStory.profile_id == bindparam("profile_id"))
+    .ext(distinct_on(Story.resolved_id))
+    .order_by(Story.resolved_id, SavedStory.changed_at.desc(), SavedStory.is_saved)
+    .subquery()
+)
+SELECT_LATEST_CHANGE = select(LATEST_CHANGES).where(
+    LATEST_CHANGES.c.resolved_id == bindparam("story_id")
+)
+SELECT_SAVED_COUNT = select(func.count()).where(LATEST_CHANGES.c.is_saved)
+SELECT_SAVED_CARDS = (
+    SELECT_STORY_CARDS.add_columns(LATEST_CHANGES.c.changed_at.label("saved_at"))
+    .join(LATEST_CHANGES, LATEST_CHANGES.c.resolved_id == Story.id)
+    .where(LATEST_CHANGES.c.is_saved)
+    .order_by(LATEST_CHANGES.c.changed_at.desc(), Story.id)
+)
+INSERT_CHANGE = insert(SavedStory)
+UPSERT_CHANGE = INSERT_CHANGE.on_conflict_do_update(
+    index_elements=["profile_id", "story_id"],
+    set_={name: INSERT_CHANGE.excluded[name] for name in ("is_saved", "changed_at", "received_at")},
+)
+
 
 def list_saved_stories(db_session: Session, profile_id: UUID, now: datetime) -> list[StoryCardRow]:
     """Return the cards, each with its `saved_at`, newest first."""
-    changes = _select_latest_changes(profile_id)
-    statement = (
-        SELECT_STORY_CARDS.add_columns(changes.c.changed_at.label("saved_at"))
-        .join(changes, changes.c.resolved_id == Story.id)
-        .where(changes.c.is_saved)
-        .order_by(changes.c.changed_at.desc(), Story.id)
-    )
-    return load_story_cards(db_session, statement, now)
+    return load_story_cards(db_session, SELECT_SAVED_CARDS, now, profile_id=profile_id)
 
 
 def set_story_saved(
@@ -43,20 +61,15 @@ def set_story_saved(
 ) -> None:
     """Apply a save or an unsave, unless a change at or after `changed_at` is already stored."""
     lock_profile(db_session, profile_id)
-    resolved_id = resolve_story_id(db_session, story_id)
-    changes = _select_latest_changes(profile_id)
-    latest = db_session.execute(select(changes).where(changes.c.resolved_id == resolved_id)).first()
+    key = {"profile_id": profile_id, "story_id": resolve_story_id(db_session, story_id)}
+    latest = db_session.execute(SELECT_LATEST_CHANGE, key).first()
     if latest is not None and latest.changed_at >= changed_at:
         return
     was_saved = latest is not None and latest.is_saved
     if is_saved and not was_saved:
-        _check_saved_limit(db_session, changes)
+        _check_saved_limit(db_session, profile_id)
     values = {"is_saved": is_saved, "changed_at": changed_at, "received_at": now}
-    db_session.execute(
-        insert(SavedStory)
-        .values(profile_id=profile_id, story_id=resolved_id, **values)
-        .on_conflict_do_update(index_elements=["profile_id", "story_id"], set_=values)
-    )
+    db_session.execute(UPSERT_CHANGE, key | values)
 
 
 def delete_tombstones(db_session: Session, received_before: datetime) -> None:
@@ -75,22 +88,10 @@ def delete_tombstones(db_session: Session, received_before: datetime) -> None:
     )
 
 
-def _check_saved_limit(db_session: Session, changes: Subquery) -> None:
-    saved_count = db_session.execute(select(func.count()).where(changes.c.is_saved)).scalar_one()
+def _check_saved_limit(db_session: Session, profile_id: UUID) -> None:
+    saved_count = db_session.execute(SELECT_SAVED_COUNT, {"profile_id": profile_id}).scalar_one()
     if saved_count >= MAX_SAVED_STORY_COUNT:
         raise YelpazeError(
             ErrorCode.SAVED_LIMIT_REACHED,
             f"A profile saves at most {MAX_SAVED_STORY_COUNT} stories",
         )
-
-
-def _select_latest_changes(profile_id: UUID) -> Subquery:
-    """Select the profile's newest change per story, taking merged stories as their target."""
-    return (
-        select(Story.resolved_id, SavedStory.is_saved, SavedStory.changed_at)
-        .join(Story, Story.id == SavedStory.story_id)
-        .where(SavedStory.profile_id == profile_id)
-        .ext(distinct_on(Story.resolved_id))
-        .order_by(Story.resolved_id, SavedStory.changed_at.desc(), SavedStory.is_saved)
-        .subquery()
-    )

@@ -14,9 +14,11 @@ from yelpaze.models import Article, RssFeed, Source
 from yelpaze.models.base import TURKISH_COLLATION
 from yelpaze.services.jobs import JobName, enqueue_job
 from yelpaze.services.source_stories import refresh_source_stories
+from yelpaze.services.stories import load_rows
 from yelpaze.services.story_lock import lock_stories
 
 NAME_ORDER = Source.name.collate(TURKISH_COLLATION)
+SELECT_ACTIVE_SOURCES = select(Source.__table__).where(Source.active).order_by(NAME_ORDER)
 LAST_ARTICLE_AT = select(func.max(Article.published_at)).where(Article.source_id == Source.id)
 SELECT_SOURCES_WITH_HEALTH = (
     select(Source)
@@ -39,8 +41,8 @@ class SourceValues:
     categories_by_rss_url: dict[str, Category | None] | None
 
 
-def list_active_sources(db_session: Session) -> Sequence[Source]:
-    return db_session.scalars(select(Source).where(Source.active).order_by(NAME_ORDER)).all()
+def list_active_sources(db_session: Session) -> list[dict[str, object]]:
+    return load_rows(db_session, SELECT_ACTIVE_SOURCES)
 
 
 def list_sources_with_health(db_session: Session) -> Sequence[Source]:

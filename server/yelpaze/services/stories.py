@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, select
+from sqlalchemy import Executable, bindparam, func, select
 from sqlalchemy.orm import Session, contains_eager
 
 from yelpaze.domain.ranking import calculate_radar_score
@@ -37,22 +37,56 @@ SELECT_STORY_CARDS = select(
     Story.feed_rank,
 )
 
+SELECT_ARTICLE_ROWS = select(
+    Article.id,
+    Article.story_id,
+    Article.url,
+    Article.title,
+    Article.summary,
+    Article.image_url,
+    Article.published_at,
+    func.json_build_object(
+        "id", Source.id, "name", Source.name, "domain", Source.domain, "leaning", Source.leaning
+    ).label("source"),
+).join(Article.source)
+
 # A deactivated source leaves open stories; an archived story shows all that was published.
+IS_VISIBLE = Source.active | (Story.status == StoryStatus.ARCHIVED)
+NEWEST_FIRST = (Article.published_at.desc(), Article.id)
 SELECT_VISIBLE_ARTICLES = (
     select(Article)
     .join(Article.source)
     .join(Story, Story.id == Article.story_id)
-    .where(Source.active | (Story.status == StoryStatus.ARCHIVED))
+    .where(IS_VISIBLE)
     .options(contains_eager(Article.source))
-    .order_by(Article.published_at.desc(), Article.id)
+    .order_by(*NEWEST_FIRST)
+)
+
+# Readers' statements are built once, because building one costs more than running it.
+SELECT_RESOLVED_ID = select(Story.resolved_id).where(Story.id == bindparam("story_id"))
+# Each statement resolves the id itself, or a concurrent merge could empty the article list.
+IS_RESOLVED_STORY = Story.id == SELECT_RESOLVED_ID.correlate(None).scalar_subquery()
+SELECT_RESOLVED_CARD = SELECT_STORY_CARDS.where(IS_RESOLVED_STORY)
+SELECT_RESOLVED_ARTICLE_ROWS = (
+    SELECT_ARTICLE_ROWS.join(Story, Story.id == Article.story_id)
+    .where(IS_RESOLVED_STORY, IS_VISIBLE)
+    .order_by(*NEWEST_FIRST)
 )
 
 
+def load_rows(
+    db_session: Session, statement: Executable, **parameters: object
+) -> list[dict[str, Any]]:
+    result = db_session.execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
 def load_story_cards(
-    db_session: Session, statement: Executable, now: datetime
+    db_session: Session, statement: Executable, now: datetime, **parameters: object
 ) -> list[StoryCardRow]:
     """Run `statement`, which extends SELECT_STORY_CARDS, and add each Radar score at `now`."""
-    cards = [row._asdict() for row in db_session.execute(statement)]
+    cards = load_rows(db_session, statement, **parameters)
     for card in cards:
         card["radar_score"] = calculate_radar_score(card["base_score"], card["first_seen_at"], now)
     return cards
@@ -60,9 +94,9 @@ def load_story_cards(
 
 def resolve_story_id(db_session: Session, story_id: UUID) -> UUID:
     """Return `story_id`, or the id of the story that it was merged into."""
-    resolved_id = db_session.scalar(_select_resolved_id(story_id))
+    resolved_id = db_session.scalar(SELECT_RESOLVED_ID, {"story_id": story_id})
     if resolved_id is None:
-        raise YelpazeError(ErrorCode.NOT_FOUND, f"Story {story_id} does not exist")
+        raise _build_not_found_error(story_id)
     return resolved_id
 
 
@@ -71,17 +105,18 @@ def resolve_story(db_session: Session, story_id: UUID) -> Story:
 
 
 def list_visible_articles(db_session: Session, story_id: UUID) -> Sequence[Article]:
-    """Resolve `story_id` in the same statement, or a concurrent merge could empty the list."""
-    resolved_id = _select_resolved_id(story_id).correlate(None).scalar_subquery()
-    return db_session.scalars(SELECT_VISIBLE_ARTICLES.where(Article.story_id == resolved_id)).all()
+    statement = SELECT_VISIBLE_ARTICLES.where(IS_RESOLVED_STORY)
+    return db_session.scalars(statement, {"story_id": story_id}).all()
 
 
 def get_story_detail(db_session: Session, story_id: UUID, now: datetime) -> StoryCardRow:
     """Return the card of the resolved story, with its `articles`."""
-    resolved_id = resolve_story_id(db_session, story_id)
-    [card] = load_story_cards(db_session, SELECT_STORY_CARDS.where(Story.id == resolved_id), now)
-    return {**card, "articles": list_visible_articles(db_session, resolved_id)}
+    cards = load_story_cards(db_session, SELECT_RESOLVED_CARD, now, story_id=story_id)
+    if not cards:
+        raise _build_not_found_error(story_id)
+    articles = load_rows(db_session, SELECT_RESOLVED_ARTICLE_ROWS, story_id=story_id)
+    return {**cards[0], "articles": articles}
 
 
-def _select_resolved_id(story_id: UUID) -> Select[UUID]:
-    return select(Story.resolved_id).where(Story.id == story_id)
+def _build_not_found_error(story_id: UUID) -> YelpazeError:
+    return YelpazeError(ErrorCode.NOT_FOUND, f"Story {story_id} does not exist")

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from yelpaze.errors import ErrorCode, YelpazeError
 from yelpaze.models import EditorAccount, Profile, Role
+from yelpaze.services.profiles import SELECT_PROFILE
 
 ALGORITHM = "HS256"
 EDITOR_TOKEN_LIFETIME = timedelta(hours=12)
@@ -39,7 +40,7 @@ def authenticate_token(db_session: Session, token: str, token_key: jwt.Key) -> P
         claims = jwt.decode(token, token_key, algorithms=[ALGORITHM], options={"require": ["sub"]})
     except jwt.InvalidTokenError:
         return None
-    profile = db_session.get(Profile, UUID(claims["sub"]))
+    profile = db_session.scalar(SELECT_PROFILE, {"profile_id": UUID(claims["sub"])})
     if profile is None or profile.role is Role.READER:
         return profile
     account = db_session.get_one(EditorAccount, profile.id)
