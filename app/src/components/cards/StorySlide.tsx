@@ -70,7 +70,7 @@ export const StorySlide = memo(function StorySlide({ story }: { story: StoryCard
 
 const useStyles = makeStyles(({ spacing, typography }) => ({
   image: { flex: 1 },
-  body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   credit: { lineHeight: typography.body.lineHeight },
   chart: { marginTop: spacing.sm },
 }))
