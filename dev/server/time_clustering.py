@@ -1,5 +1,6 @@
 """Measures the CPU time of clustering, and the duration and memory of one worker run."""
 
+import gc
 import multiprocessing
 import resource
 import sys
@@ -29,6 +30,8 @@ def time_clustering(corpus_path: Path) -> None:
     # A child inherits its parent's peak memory, so it starts before the corpus is loaded.
     with multiprocessing.get_context("spawn").Pool(processes=1) as worker_pool:
         articles = read_corpus(corpus_path)
+        # A worker does not hold the corpus, so garbage collections must not traverse it.
+        gc.freeze()
         start_time = time.process_time()
         MemoryReplay(articles).cluster_articles()
         article_ms = 1000 * (time.process_time() - start_time) / len(articles)

@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json, to_json
+
 from evaluation.corpus import CorpusArticle, split_into_batches
 from yelpaze.domain.clusterer import CLUSTERING_WINDOW, Clusterer, SimilarityFunction
 from yelpaze.domain.clusters import Cluster, ClusterArticle
@@ -50,5 +52,6 @@ class MemoryReplay:
             source_id=self._source_ids_by_domain[article.source],
             title=article.title,
             published_at=article.published_at,
-            terms=analyze_article(article.title, article.summary),
+            # The worker reads the terms back through the same JSON functions.
+            terms=from_json(to_json(analyze_article(article.title, article.summary))),
         )

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from datetime import timedelta
+from itertools import islice
 from operator import attrgetter
 
 from yelpaze.domain.clusters import Cluster, ClusterArticle
@@ -9,7 +10,8 @@ from yelpaze.domain.similarity import SIMILARITY_THRESHOLD, calculate_similarity
 from yelpaze.domain.term_index import TermIndex
 
 CLUSTERING_WINDOW = timedelta(hours=48)
-CANDIDATE_COUNT = 3
+# Trades recall for speed: only the clusters of the articles that a search returns are scored.
+SEARCH_RESULT_COUNT = 5
 
 SimilarityFunction = Callable[[Cluster, Cluster, TermIndex], float]
 
@@ -28,7 +30,10 @@ class Clusterer:
         self._clusters_by_article = {
             article: cluster for cluster in open_clusters for article in cluster.articles
         }
-        self._index = TermIndex([*self._clusters_by_article, *self._new_articles])
+        # Ties in a search keep this order, so today's daily template precedes yesterday's.
+        self._index = TermIndex(
+            [*reversed(self._new_articles), *reversed(self._clusters_by_article)]
+        )
 
     def assign_new_articles(self) -> list[Cluster]:
         """Return the clusters that contain the new articles. All others are unchanged."""
@@ -41,22 +46,26 @@ class Clusterer:
         clusters = (self._clusters_by_article[article] for article in self._new_articles)
         return list(dict.fromkeys(clusters))
 
-    def score_candidates(self, cluster: Cluster, limit: int) -> dict[Cluster, float]:
-        """Return the similarity to `cluster` of at most `limit` others within the time window."""
-        last_updated_at = cluster.last_updated_at
-        similarities: dict[Cluster, float] = {}
-        for article in self._index.search_articles(cluster.sampled_articles):
+    def score_candidates(self, cluster: Cluster, search_result_count: int) -> dict[Cluster, float]:
+        """Return the similarity to `cluster` of those that a search finds in the time window."""
+
+        def is_in_candidate(article: ClusterArticle) -> bool:
+            # A new article has no cluster until it is assigned.
             candidate = self._clusters_by_article.get(article)
-            if candidate is None or candidate is cluster or candidate in similarities:
-                continue
-            if abs(candidate.last_updated_at - last_updated_at) <= CLUSTERING_WINDOW:
-                similarities[candidate] = self._similarity_function(cluster, candidate, self._index)
-            if len(similarities) == limit:
-                break
-        return similarities
+            if candidate is None or candidate is cluster:
+                return False
+            return abs(candidate.last_updated_at - cluster.last_updated_at) <= CLUSTERING_WINDOW
+
+        found_articles = self._index.search_articles(cluster.sampled_articles)
+        articles = islice(filter(is_in_candidate, found_articles), search_result_count)
+        candidates = dict.fromkeys(self._clusters_by_article[article] for article in articles)
+        return {
+            candidate: self._similarity_function(cluster, candidate, self._index)
+            for candidate in candidates
+        }
 
     def _find_best_match(self, cluster: Cluster) -> Cluster | None:
-        similarities = self.score_candidates(cluster, CANDIDATE_COUNT)
+        similarities = self.score_candidates(cluster, SEARCH_RESULT_COUNT)
         matches = [
             candidate
             for candidate, similarity in similarities.items()

@@ -1,7 +1,7 @@
 """Articles and stories as clustering reads them."""
 
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
@@ -26,14 +26,12 @@ class Cluster:
     # The stored stories that the cluster contains, oldest first. Empty if all its articles are new.
     story_ids: tuple[UUID, ...] = ()
     is_curated: bool = False
+    first_seen_at: datetime = field(init=False)
+    last_updated_at: datetime = field(init=False)
 
-    @property
-    def first_seen_at(self) -> datetime:
-        return min(article.published_at for article in self.articles)
-
-    @property
-    def last_updated_at(self) -> datetime:
-        return max(article.published_at for article in self.articles)
+    def __post_init__(self) -> None:
+        times = [article.published_at for article in self.articles]
+        self.first_seen_at, self.last_updated_at = min(times), max(times)
 
     @property
     def source_ids(self) -> set[UUID]:

@@ -15,6 +15,8 @@ SIMILARITY_THRESHOLD = 0.82
 # matching text is weak evidence and each further hour lowers the logit.
 SAME_DAY_GAP_HOURS = 16
 NEXT_DAY_PENALTY_PER_HOUR = 0.5
+# At this maximum, only a verbatim copy from a further source still joins.
+MAX_NEXT_DAY_PENALTY = 3.6
 # Within this gap, another source's identical title joins whatever the summaries say.
 IDENTICAL_TITLE_GAP_HOURS = 20
 
@@ -63,7 +65,8 @@ def calculate_similarity(
 ) -> float:
     gap_hours = _calculate_gap_hours(first, second)
     logit = model.calculate_logit(extract_features(first, second, index))
-    logit -= NEXT_DAY_PENALTY_PER_HOUR * max(0, gap_hours - SAME_DAY_GAP_HOURS)
+    excess_hours = max(0, gap_hours - SAME_DAY_GAP_HOURS)
+    logit -= min(NEXT_DAY_PENALTY_PER_HOUR * excess_hours, MAX_NEXT_DAY_PENALTY)
     similarity = calculate_sigmoid(logit)
     if gap_hours <= IDENTICAL_TITLE_GAP_HOURS and _has_identical_title(first, second):
         return max(similarity, SIMILARITY_THRESHOLD)

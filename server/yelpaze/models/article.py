@@ -24,6 +24,8 @@ class Article(Base):
     __table_args__ = (
         CheckConstraint("url ~ '^https?://'", name="http_url"),
         Index(None, "source_id", "published_at"),
+        # Readers' views join these columns without reading the wide rows.
+        Index(None, "id", postgresql_include=["story_id", "source_id"]),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -9,8 +9,8 @@ from yelpaze.domain.clusterer import Clusterer
 from yelpaze.services.stories import resolve_story
 from yelpaze.services.story_clusters import load_open_clusters
 
-# The index ranks by shared terms alone, so more candidates are scored than returned.
-CANDIDATES_PER_RESULT = 3
+# A search returns articles, several of which belong to one story.
+SEARCH_RESULTS_PER_STORY = 5
 
 
 def find_similar_story_ids(db_session: Session, story_id: UUID, limit: int) -> list[UUID]:
@@ -20,7 +20,9 @@ def find_similar_story_ids(db_session: Session, story_id: UUID, limit: int) -> l
     own_cluster = next((cluster for cluster in clusters if story.id in cluster.story_ids), None)
     if own_cluster is None:
         return []
-    similarities = Clusterer(clusters).score_candidates(own_cluster, limit * CANDIDATES_PER_RESULT)
+    similarities = Clusterer(clusters).score_candidates(
+        own_cluster, limit * SEARCH_RESULTS_PER_STORY
+    )
     best_clusters = heapq.nlargest(
         limit,
         (cluster for cluster in clusters if cluster is not own_cluster),
