@@ -5,11 +5,23 @@ from datetime import UTC, datetime, timedelta
 from itertools import count
 
 from pydantic import SecretStr
+from sqlalchemy import update
 from werkzeug.security import generate_password_hash
 
 from yelpaze.domain.categories import Category
-from yelpaze.models import Article, EditorAccount, Profile, Role, RssFeed, Source, Story, Tag
+from yelpaze.models import (
+    Article,
+    EditorAccount,
+    Profile,
+    Role,
+    RssFeed,
+    Source,
+    Story,
+    Tag,
+    TagPrefix,
+)
 from yelpaze.services.story_recomputation import build_new_story, recompute_stories
+from yelpaze.services.tags import create_missing_tags
 from yelpaze.services.tokens import load_token_key
 
 SIGNING_KEY = secrets.token_hex()
@@ -97,8 +109,12 @@ def create_empty_stories(db_session, story_count):
     return stories
 
 
-def create_tag(db_session, slug, **columns):
-    return _commit_row(db_session, Tag(slug=slug, **{"label": slug, "story_count": 1} | columns))
+def create_tag(db_session, slug, label=None, story_count=1):
+    create_missing_tags(db_session, {slug: label or slug})
+    for model in (Tag, TagPrefix):
+        db_session.execute(update(model).where(model.slug == slug).values(story_count=story_count))
+    db_session.commit()
+    return db_session.get_one(Tag, slug)
 
 
 def create_profile(db_session, **columns):

@@ -216,6 +216,13 @@ def upgrade() -> None:
         postgresql_where="is_listed",
     )
     op.create_index(
+        op.f("ix_stories_id"),
+        "stories",
+        ["id"],
+        unique=False,
+        postgresql_include=["resolved_id", "category", "feed_rank"],
+    )
+    op.create_index(
         op.f("ix_stories_last_updated_at"), "stories", ["last_updated_at"], unique=False
     )
     op.create_index(
@@ -235,18 +242,11 @@ def upgrade() -> None:
         sa.Column("slug", sa.Text(), nullable=False),
         sa.Column("label", sa.Text(collation="tr-x-icu"), nullable=False),
         sa.Column("story_count", sa.Integer(), nullable=False),
-        sa.Column(
-            "words",
-            postgresql.TSVECTOR(),
-            sa.Computed("array_to_tsvector(string_to_array(slug, '-'))", persisted=True),
-            nullable=False,
-        ),
         sa.PrimaryKeyConstraint("slug", name=op.f("pk_tags")),
     )
     op.create_index(
         "ix_tags_popularity", "tags", [sa.literal_column("story_count DESC"), "label"], unique=False
     )
-    op.create_index(op.f("ix_tags_words"), "tags", ["words"], unique=False, postgresql_using="gin")
     op.create_table(
         "articles",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -284,6 +284,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["story_id"], ["stories.id"], name=op.f("fk_articles_story_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
         sa.UniqueConstraint("url", name=op.f("uq_articles_url")),
+    )
+    op.create_index(
+        op.f("ix_articles_id"),
+        "articles",
+        ["id"],
+        unique=False,
+        postgresql_include=["story_id", "source_id"],
     )
     op.create_index(
         op.f("ix_articles_source_id_published_at"),
@@ -416,6 +423,23 @@ def upgrade() -> None:
         postgresql_where="NOT is_saved",
     )
     op.create_table(
+        "tag_prefixes",
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("prefix", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(collation="tr-x-icu"), nullable=False),
+        sa.Column("story_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["slug"], ["tags.slug"], name=op.f("fk_tag_prefixes_slug"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("slug", "prefix", name=op.f("pk_tag_prefixes")),
+    )
+    op.create_index(
+        "ix_tag_prefixes_search",
+        "tag_prefixes",
+        ["prefix", sa.literal_column("story_count DESC"), "label", "slug"],
+        unique=False,
+    )
+    op.create_table(
         "push_deliveries",
         sa.Column("notification_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Text(), nullable=False),
@@ -473,6 +497,8 @@ def downgrade() -> None:
     op.drop_table("view_events")
     op.drop_index(op.f("ix_push_deliveries_device_id_reserved_at"), table_name="push_deliveries")
     op.drop_table("push_deliveries")
+    op.drop_index("ix_tag_prefixes_search", table_name="tag_prefixes")
+    op.drop_table("tag_prefixes")
     op.drop_index(
         op.f("ix_saved_stories_received_at"),
         table_name="saved_stories",
@@ -484,8 +510,10 @@ def downgrade() -> None:
     op.drop_table("editor_accounts")
     op.drop_index(op.f("ix_articles_story_id"), table_name="articles")
     op.drop_index(op.f("ix_articles_source_id_published_at"), table_name="articles")
+    op.drop_index(
+        op.f("ix_articles_id"), table_name="articles", postgresql_include=["story_id", "source_id"]
+    )
     op.drop_table("articles")
-    op.drop_index(op.f("ix_tags_words"), table_name="tags", postgresql_using="gin")
     op.drop_index("ix_tags_popularity", table_name="tags")
     op.drop_table("tags")
     op.drop_index(
@@ -497,6 +525,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stories_resolved_id"), table_name="stories")
     op.drop_index("ix_stories_radar", table_name="stories", postgresql_where="is_listed")
     op.drop_index(op.f("ix_stories_last_updated_at"), table_name="stories")
+    op.drop_index(
+        op.f("ix_stories_id"),
+        table_name="stories",
+        postgresql_include=["resolved_id", "category", "feed_rank"],
+    )
     op.drop_index("ix_stories_feed", table_name="stories", postgresql_where="is_listed")
     op.drop_index("ix_stories_editor", table_name="stories")
     op.drop_index("ix_stories_category_radar", table_name="stories", postgresql_where="is_listed")

@@ -8,7 +8,8 @@ from yelpaze.models.notification import Notification, PushDelivery
 from yelpaze.models.profile import EditorAccount, Profile, Role, ThemePreference
 from yelpaze.models.rate_limit import RateLimitCounter
 from yelpaze.models.source import RssFeed, Source
-from yelpaze.models.story import Story, StoryStatus, Tag
+from yelpaze.models.story import Story, StoryStatus
+from yelpaze.models.tag import Tag, TagPrefix
 
 __all__ = [
     "AnalyticsCount",
@@ -27,6 +28,7 @@ __all__ = [
     "Story",
     "StoryStatus",
     "Tag",
+    "TagPrefix",
     "ThemePreference",
     "ViewEvent",
 ]

@@ -1,15 +1,15 @@
-"""The articles about one event, and the tags of such stories."""
+"""The articles about one event."""
 
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, desc
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from yelpaze.domain.categories import Category
-from yelpaze.models.base import TURKISH_COLLATION, Base, UuidPrimaryKey
+from yelpaze.models.base import Base, UuidPrimaryKey
 
 
 class StoryStatus(StrEnum):
@@ -30,6 +30,8 @@ class Story(Base):
             " AND source_count <= article_count",
             name="count_order",
         ),
+        # Readers' saves and views join these columns without reading the wide rows.
+        Index(None, "id", postgresql_include=["resolved_id", "category", "feed_rank"]),
         Index("ix_stories_feed", "feed_rank", "id", postgresql_where="is_listed"),
         Index("ix_stories_category", "category", "feed_rank", "id", postgresql_where="is_listed"),
         Index("ix_stories_radar", "radar_rank", postgresql_where="is_listed"),
@@ -76,18 +78,3 @@ class Story(Base):
     is_curated: Mapped[bool] = mapped_column(default=False)
     is_headline_locked: Mapped[bool] = mapped_column(default=False)
     is_category_locked: Mapped[bool] = mapped_column(default=False)
-
-
-class Tag(Base):
-    __tablename__ = "tags"
-    __table_args__ = (
-        Index("ix_tags_popularity", desc("story_count"), "label"),
-        Index(None, "words", postgresql_using="gin"),
-    )
-
-    slug: Mapped[str] = mapped_column(primary_key=True)
-    label: Mapped[str] = mapped_column(Text(collation=TURKISH_COLLATION))
-    story_count: Mapped[int] = mapped_column(default=0)
-    words: Mapped[str] = mapped_column(
-        TSVECTOR, Computed("array_to_tsvector(string_to_array(slug, '-'))", persisted=True)
-    )

@@ -28,10 +28,12 @@ LATEST_CHANGES = (
     .order_by(Story.resolved_id, SavedStory.changed_at.desc(), SavedStory.is_saved)
     .subquery()
 )
-SELECT_LATEST_CHANGE = select(LATEST_CHANGES).where(
-    LATEST_CHANGES.c.resolved_id == bindparam("story_id")
+IS_CHANGED_STORY = LATEST_CHANGES.c.resolved_id == bindparam("story_id")
+SELECT_SAVED_STATE = select(
+    func.max(LATEST_CHANGES.c.changed_at).filter(IS_CHANGED_STORY).label("changed_at"),
+    func.bool_or(LATEST_CHANGES.c.is_saved).filter(IS_CHANGED_STORY).label("is_saved"),
+    func.count().filter(LATEST_CHANGES.c.is_saved).label("saved_count"),
 )
-SELECT_SAVED_COUNT = select(func.count()).where(LATEST_CHANGES.c.is_saved)
 SELECT_SAVED_CARDS = (
     SELECT_STORY_CARDS.add_columns(LATEST_CHANGES.c.changed_at.label("saved_at"))
     .join(LATEST_CHANGES, LATEST_CHANGES.c.resolved_id == Story.id)
@@ -62,12 +64,14 @@ def set_story_saved(
     """Apply a save or an unsave, unless a change at or after `changed_at` is already stored."""
     lock_profile(db_session, profile_id)
     key = {"profile_id": profile_id, "story_id": resolve_story_id(db_session, story_id)}
-    latest = db_session.execute(SELECT_LATEST_CHANGE, key).first()
-    if latest is not None and latest.changed_at >= changed_at:
+    stored = db_session.execute(SELECT_SAVED_STATE, key).one()
+    if stored.changed_at is not None and stored.changed_at >= changed_at:
         return
-    was_saved = latest is not None and latest.is_saved
-    if is_saved and not was_saved:
-        _check_saved_limit(db_session, profile_id)
+    if is_saved and not stored.is_saved and stored.saved_count >= MAX_SAVED_STORY_COUNT:
+        raise YelpazeError(
+            ErrorCode.SAVED_LIMIT_REACHED,
+            f"A profile saves at most {MAX_SAVED_STORY_COUNT} stories",
+        )
     values = {"is_saved": is_saved, "changed_at": changed_at, "received_at": now}
     db_session.execute(UPSERT_CHANGE, key | values)
 
@@ -86,12 +90,3 @@ def delete_tombstones(db_session: Session, received_before: datetime) -> None:
             SavedStory.changed_at <= tombstone.changed_at,
         )
     )
-
-
-def _check_saved_limit(db_session: Session, profile_id: UUID) -> None:
-    saved_count = db_session.execute(SELECT_SAVED_COUNT, {"profile_id": profile_id}).scalar_one()
-    if saved_count >= MAX_SAVED_STORY_COUNT:
-        raise YelpazeError(
-            ErrorCode.SAVED_LIMIT_REACHED,
-            f"A profile saves at most {MAX_SAVED_STORY_COUNT} stories",
-        )

@@ -77,7 +77,9 @@ SELECT_RESOLVED_ARTICLE_ROWS = (
 def load_rows(
     db_session: Session, statement: Executable, **parameters: object
 ) -> list[dict[str, Any]]:
-    result = db_session.execute(statement, parameters)
+    """Run `statement` on the connection, which skips the ORM's processing of each row."""
+    db_session.flush()
+    result = db_session.connection().execute(statement, parameters)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
