@@ -1,8 +1,15 @@
-import { makeStyles, Skeleton as BaseSkeleton } from '@rneui/themed'
+import { makeStyles } from '@rneui/themed'
 import type { ReactNode } from 'react'
 import { View, type DimensionValue } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
+import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { strings } from '../i18n/tr'
+
+const PULSE_ANIMATION = {
+  animationName: { from: { opacity: 0.4 }, to: { opacity: 1 } },
+  animationDuration: 900,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} as const
 
 interface SkeletonProps {
   width?: DimensionValue
@@ -10,15 +17,18 @@ interface SkeletonProps {
   radius?: number
 }
 
+/** RNEUI's Skeleton is not used, because its animation loop keeps running after it unmounts. */
 export function Skeleton({ width = '100%', height = 14, radius = 7 }: SkeletonProps) {
   const styles = useStyles()
   const isMotionReduced = useReducedMotion()
   return (
-    <BaseSkeleton
+    <Animated.View
       aria-hidden
-      animation={isMotionReduced ? 'none' : 'pulse'}
-      style={[styles.base, { width, height, borderRadius: radius }]}
-      skeletonStyle={styles.pulse}
+      style={[
+        styles.base,
+        { width, height, borderRadius: radius },
+        !isMotionReduced && PULSE_ANIMATION,
+      ]}
     />
   )
 }
@@ -34,7 +44,6 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
 }
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  base: { backgroundColor: colors.mutedBackground },
-  pulse: { backgroundColor: colors.divider },
+  base: { backgroundColor: colors.divider, opacity: 0.6 },
   group: { gap: spacing.md },
 }))
