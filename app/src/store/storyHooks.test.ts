@@ -56,6 +56,18 @@ test('opening a story records one view', async () => {
   ])
 })
 
+test('reopening a story shows a change made since the last opening', async () => {
+  const environment = await createEnvironment({ stories: [buildStoryDetail()] })
+  const app = await launchStore(environment)
+  const firstOpening = await app.renderStoreHook(useStory, 'story-1')
+  firstOpening.unmount()
+  environment.server.stories = [buildStoryDetail({ headline: 'Düzeltilmiş başlık' })]
+
+  const { result } = await app.renderStoreHook(useStory, 'story-1')
+
+  expect(result.current.story.headline).toBe('Düzeltilmiş başlık')
+})
+
 test.each([
   ['story-9', ['story-9', 'story-2']],
   ['story-2', ['story-2']],

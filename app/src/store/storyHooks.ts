@@ -45,7 +45,9 @@ export function useStory(
   storyId: string,
 ): RequestStatus & { story?: StoryCard; articles?: StoryDetail['articles'] } {
   const dispatch = useAppDispatch()
-  const { data: detail, ...status } = useResource(api.useGetStoryQuery(storyId))
+  // The cached story shows at once, but an editor may have merged or corrected it since.
+  const query = api.useGetStoryQuery(storyId, { refetchOnMountOrArgChange: true })
+  const { data: detail, ...status } = useResource(query)
   const story = useAppSelector((state) => detail ?? selectStoryCard(state, storyId))
   const recordedStoryId = useRef<string>(null)
 
