@@ -3,11 +3,12 @@
 import logging
 import os
 import time
+from collections.abc import Sequence
 from contextlib import suppress
 from datetime import UTC, datetime
 from threading import Thread
 
-from flask import Flask
+from flask import Blueprint, Flask
 from flask_cors import CORS
 from procrastinate.exceptions import ConnectorException
 from sqlalchemy import make_url
@@ -36,7 +37,7 @@ WORKER_RESTART_DELAY_SECONDS = 5
 logger = logging.getLogger(__name__)
 
 
-def run_dev_server(*, is_live: bool) -> None:
+def run_dev_server(*, is_live: bool, extra_blueprints: Sequence[Blueprint] = ()) -> None:
     _configure_logging()
     settings = _load_dev_settings("yelpaze_live" if is_live else "yelpaze_dev")
     # The port comes first, so that a second start changes nothing under the running server.
@@ -50,6 +51,8 @@ def run_dev_server(*, is_live: bool) -> None:
 
     push_gateway = FakePushGateway()
     app = _create_dev_app(settings, push_gateway, site)
+    for blueprint in extra_blueprints:
+        app.register_blueprint(blueprint)
     server = make_server(address.host, address.port, app, threaded=True, fd=listener.fileno())
     rss_fetcher = RssFetcher() if is_live else _create_dev_fetcher(address)
     Thread(

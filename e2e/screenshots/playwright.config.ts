@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test'
+import { buildBaseConfig } from '../support/baseConfig'
+
+export default defineConfig(buildBaseConfig({ apiPort: 8112, appPort: 8113 }), {
+  outputDir: '../../test-results/screenshots',
+  fullyParallel: true,
+  use: {
+    deviceScaleFactor: 2,
+    contextOptions: { reducedMotion: 'reduce' },
+    // Chromium opens a window for each new context, which is slow.
+    reuseContext: true,
+  },
+})
