@@ -14,6 +14,14 @@ CONNECT_TIMEOUT_SECONDS = 5
 
 
 def create_database_engine(database_url: str, statement_timeout: timedelta) -> Engine:
+    session_settings = {
+        "timezone": "UTC",
+        "statement_timeout": f"{statement_timeout.total_seconds()}s",
+        # Releases the locks of a process whose machine failed without closing the connection.
+        "idle_in_transaction_session_timeout": "10min",
+        # Compiling one of our queries takes longer than running it.
+        "jit": "off",
+    }
     return create_engine(
         database_url,
         pool_pre_ping=True,
@@ -22,7 +30,7 @@ def create_database_engine(database_url: str, statement_timeout: timedelta) -> E
         json_deserializer=from_json,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": f"-c timezone=UTC -c statement_timeout={statement_timeout.total_seconds()}s",
+            "options": " ".join(f"-c {name}={value}" for name, value in session_settings.items()),
         },
     )
 

@@ -8,7 +8,10 @@ from sqlalchemy.orm import Session, sessionmaker
 from yelpaze.models import Article, Story
 from yelpaze.services.jobs import JobName, enqueue_job
 from yelpaze.services.story_lock import lock_stories
-from yelpaze.services.story_recomputation import BATCH_SIZE, recompute_stories
+from yelpaze.services.story_recomputation import recompute_stories
+
+# An editor's request waits for one batch: the one that it runs, or the one that holds the lock.
+BATCH_SIZE = 100
 
 
 def refresh_source_stories(db_session: Session, source_id: UUID) -> None:
