@@ -5,6 +5,7 @@ from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 
 import click
+import psycopg
 from procrastinate.exceptions import ConnectorException
 from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError, ProgrammingError
@@ -28,17 +29,16 @@ def report_errors() -> Iterator[Settings]:
         yield settings
     except YelpazeError as error:
         raise click.ClickException(error.message) from error
-    except OperationalError as error:
-        host = make_url(settings.database_url).host
-        reason = str(error.orig).splitlines()[0]
-        raise click.ClickException(
-            f"PostgreSQL at {host} is unavailable; check DATABASE_URL ({reason})"
-        ) from error
-    except (ProgrammingError, ConnectorException) as error:
+    except (OperationalError, ProgrammingError, ConnectorException) as error:
         reason = str(error.__cause__).splitlines()[0]
-        raise click.ClickException(
-            f"A query failed ({reason}); run `yelpaze migrate` if the schema is out of date"
-        ) from error
+        if isinstance(error.__cause__, psycopg.OperationalError):
+            host = make_url(settings.database_url).host
+            message = f"PostgreSQL at {host} is unavailable; check DATABASE_URL ({reason})"
+        else:
+            message = (
+                f"A query failed ({reason}); run `yelpaze migrate` if the schema is out of date"
+            )
+        raise click.ClickException(message) from error
 
 
 @contextmanager

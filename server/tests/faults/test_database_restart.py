@@ -66,7 +66,7 @@ def test_restart_under_load_stores_each_retried_save_once(postgres, engine, db_s
 
 
 def test_restart_during_push_ends_worker_and_next_worker_delivers(
-    postgres, engine, db_session, relay, start_worker
+    postgres, engine, db_session, relay, start_worker, log_path
 ):
     expected_tokens = queue_notification(db_session, device_count=20)
     relay.block_responses_after(10)
@@ -74,6 +74,7 @@ def test_restart_during_push_ends_worker_and_next_worker_delivers(
     wait_until(lambda: relay.is_blocked)
 
     postgres.crash_server()
+    wait_until(lambda: "stopping worker" in log_path.read_text())
     relay.resume_responses()
     postgres.start_server()
     worker.wait(TIMEOUT_SECONDS)
