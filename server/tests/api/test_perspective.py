@@ -127,3 +127,14 @@ def test_deactivated_source_is_not_suggested(db_session, reader_client, editor_c
     put_source(editor_client, sources[2], active=False)
 
     assert get_analysis(reader_client)["suggestions"] == []
+
+
+def test_story_before_latest_30_views_is_not_suggested(db_session, reader_client):
+    earlier_story = create_story(db_session, leanings=(-1, 0, 1))
+    post_view(reader_client, earlier_story, viewed_at=get_past_time(hours=1))
+    latest_story = create_story(db_session, leanings=(-1, 0, 1))
+
+    open_articles(reader_client, latest_story, [-1, 0] * 15)
+
+    suggestions = get_analysis(reader_client)["suggestions"]
+    assert [article["storyId"] for article in suggestions] == format_ids(latest_story)

@@ -24,6 +24,18 @@ def test_search_matches_start_of_any_word(db_session, reader_client, prefix):
     assert list_values(reader_client, f"/tags?prefix={prefix}", "slug") == ["merkez-bankasi"]
 
 
+def test_search_lists_tag_once_when_two_words_match(db_session, reader_client):
+    create_tag(db_session, "kars-kalesi")
+
+    assert list_values(reader_client, "/tags?prefix=ka", "slug") == ["kars-kalesi"]
+
+
+def test_search_matches_tag_that_starts_with_one_letter_word(db_session, reader_client):
+    create_tag(db_session, "a-milli-takim")
+
+    assert list_values(reader_client, "/tags?prefix=a mil", "slug") == ["a-milli-takim"]
+
+
 @pytest.mark.parametrize("prefix", ["%25%25", "__"])
 def test_search_treats_sql_wildcards_as_text(db_session, reader_client, prefix):
     create_tag(db_session, "istanbul")
