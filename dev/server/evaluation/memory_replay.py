@@ -16,7 +16,6 @@ class MemoryReplay:
     def __init__(self, articles: Sequence[CorpusArticle]) -> None:
         self._articles = articles
         self._articles_by_id: dict[UUID, CorpusArticle] = {}
-        self._source_ids_by_domain = {article.source: uuid4() for article in articles}
 
     def cluster_articles(
         self, similarity_function: SimilarityFunction = calculate_similarity
@@ -49,7 +48,7 @@ class MemoryReplay:
         self._articles_by_id[article_id] = article
         return ClusterArticle(
             id=article_id,
-            source_id=self._source_ids_by_domain[article.source],
+            source_id=article.source,
             title=article.title,
             published_at=article.published_at,
             # The worker reads the terms back through the same JSON functions.

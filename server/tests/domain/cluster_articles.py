@@ -1,7 +1,7 @@
 """Builds the inputs of clustering."""
 
 from datetime import UTC, datetime, timedelta
-from uuid import NAMESPACE_DNS, uuid4, uuid5
+from uuid import uuid4
 
 from yelpaze.domain.clusters import Cluster, ClusterArticle
 from yelpaze.domain.terms import analyze_article
@@ -13,7 +13,7 @@ def build_article(title, summary=None, *, source=None, hour=0):
     """Build an article published `hour` hours after START_TIME, by default from a new source."""
     return ClusterArticle(
         id=uuid4(),
-        source_id=uuid5(NAMESPACE_DNS, source) if source else uuid4(),
+        source_id=source or str(uuid4()),
         title=title,
         published_at=START_TIME + timedelta(hours=hour),
         terms=analyze_article(title, summary),

@@ -14,7 +14,8 @@ MAX_SAMPLE_SIZE = 30
 @dataclass(eq=False, slots=True)
 class ClusterArticle:
     id: UUID
-    source_id: UUID
+    # Text, because every article pair compares it, and UUID compares in pure Python.
+    source_id: str
     title: str
     published_at: datetime
     terms: ArticleTerms
@@ -34,7 +35,7 @@ class Cluster:
         self.first_seen_at, self.last_updated_at = min(times), max(times)
 
     @property
-    def source_ids(self) -> set[UUID]:
+    def source_ids(self) -> set[str]:
         return {article.source_id for article in self.articles}
 
     @property

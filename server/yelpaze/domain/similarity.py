@@ -1,6 +1,7 @@
 """The 0–1 score of whether two clusters report one event. docs/clustering.md has the method."""
 
 import math
+import operator
 from datetime import timedelta
 from itertools import product
 from statistics import fmean
@@ -10,6 +11,7 @@ from yelpaze.domain.clusters import Cluster, ClusterArticle
 from yelpaze.domain.term_index import TermIndex
 
 SIMILARITY_THRESHOLD = 0.82
+ONE_HOUR = timedelta(hours=1)
 
 # Gold prices, weather and lottery results recur daily in the same words, so beyond this gap
 # matching text is weak evidence and each further hour lowers the logit.
@@ -41,12 +43,10 @@ class SimilarityModel(NamedTuple):
     intercept: float
 
     def calculate_logit(self, features: Features) -> float:
-        return self.intercept + sum(
-            weight * value for weight, value in zip(self.weights, features, strict=True)
-        )
+        return self.intercept + sum(map(operator.mul, self.weights, features))
 
 
-# The output of `npm run clustering:fit`.
+# Fitted with `npm run clustering:fit`.
 FITTED_MODEL = SimilarityModel(
     weights=Features(
         text_cosine=9.5,
@@ -99,7 +99,7 @@ def calculate_sigmoid(logit: float) -> float:
 
 def _calculate_gap_hours(first: Cluster, second: Cluster) -> float:
     """Measured between first articles, so that joining does not extend a story's reach."""
-    return abs(first.first_seen_at - second.first_seen_at) / timedelta(hours=1)
+    return abs(first.first_seen_at - second.first_seen_at) / ONE_HOUR
 
 
 def _calculate_missing_name_share(first: ClusterArticle, second: ClusterArticle) -> float:

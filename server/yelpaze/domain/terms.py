@@ -19,12 +19,13 @@ STOP_WORD_TEXT = """
 """
 STOP_WORDS = frozenset(STOP_WORD_TEXT.split())
 
-# Each pattern captures a word without the suffix that follows its apostrophe.
+# Captures a word without the suffix that follows its apostrophe.
 WORD_PATTERN = re.compile(r"(\w+)(?:['’‘]\w+)?")
-SUFFIXED_WORD_PATTERN = re.compile(r"\b(\w+)['’‘]\w")
-MID_SENTENCE_WORD_PATTERN = re.compile(r"(?<=[\w,] )(\w+)")
+CAPITALIZED_WORD = r"\b[A-ZÀ-ÞĞİŞ]\w*"
+# A capital marks a name in the middle of a sentence, or before an apostrophe and a suffix.
+NAME_PATTERN = re.compile(rf"(?<=[\w,] ){CAPITALIZED_WORD}|{CAPITALIZED_WORD}(?=['’‘]\w)")
 # Matches the two forms of attribution, "Vali'den açıklama" and "Vali: ...".
-SPEAKER_PATTERN = re.compile(r"\b(\w+)(?:['’‘]n?[dt][ae]n\b|:)")
+SPEAKER_PATTERN = re.compile(rf"{CAPITALIZED_WORD}(?=['’‘]n?[dt][ae]n\b|:)")
 
 
 class ArticleTerms(TypedDict):
@@ -38,11 +39,10 @@ class ArticleTerms(TypedDict):
 
 def analyze_article(title: str, summary: str | None) -> ArticleTerms:
     title_terms = _extract_terms(title)
-    names = _extract_names(f"{title}\n{summary or ''}")
     return ArticleTerms(
         weights=_calculate_weights(title_terms, _extract_terms(summary or "")),
-        title_names=sorted(names.intersection(title_terms)),
-        speakers=sorted(_find_capitalized_terms(SPEAKER_PATTERN, title)),
+        title_names=sorted(_extract_title_names(title_terms, f"{title}\n{summary or ''}")),
+        speakers=sorted(_find_terms(SPEAKER_PATTERN, title)),
         folded_title=" ".join(WORD_PATTERN.findall(fold_text(title))),
     )
 
@@ -57,11 +57,12 @@ def _calculate_weights(title_terms: list[str], summary_terms: list[str]) -> dict
     return {term: round(weight, 2) for term, weight in weights.items()}
 
 
-def _extract_names(text: str) -> set[str]:
-    """A name has a capital that no sentence start explains, and is nowhere in lowercase."""
-    names = _find_capitalized_terms(MID_SENTENCE_WORD_PATTERN, text)
-    names |= _find_capitalized_terms(SUFFIXED_WORD_PATTERN, text)
-    lowercase_words = (word for word in WORD_PATTERN.findall(text) if word[0].islower())
+def _extract_title_names(title_terms: list[str], text: str) -> set[str]:
+    """Return those of `title_terms` that `text` writes as a name and nowhere in lowercase."""
+    names = _find_terms(NAME_PATTERN, text).intersection(title_terms)
+    if not names:
+        return names
+    lowercase_words = [word for word in WORD_PATTERN.findall(text) if word[0].islower()]
     return names.difference(_extract_terms(" ".join(lowercase_words)))
 
 
@@ -70,6 +71,5 @@ def _extract_terms(text: str) -> list[str]:
     return [word[:STEM_LENGTH] for word in words if word not in STOP_WORDS]
 
 
-def _find_capitalized_terms(pattern: re.Pattern[str], text: str) -> set[str]:
-    words = (word for word in pattern.findall(text) if word[0].isupper())
-    return set(_extract_terms(" ".join(words)))
+def _find_terms(pattern: re.Pattern[str], text: str) -> set[str]:
+    return set(_extract_terms(" ".join(pattern.findall(text))))

@@ -4,7 +4,7 @@ from collections import defaultdict
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Text, select
 from sqlalchemy.orm import Session
 
 from yelpaze.domain.clusterer import CLUSTERING_WINDOW
@@ -14,7 +14,7 @@ from yelpaze.models import Article, Story, StoryStatus
 # The columns are in the order of ClusterArticle's fields. The row order makes runs repeatable.
 SELECT_CLUSTER_ARTICLES = select(
     Article.id,
-    Article.source_id,
+    Article.source_id.cast(Text),
     Article.title,
     Article.published_at,
     Article.terms,
