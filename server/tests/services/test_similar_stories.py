@@ -1,5 +1,6 @@
 from tests.factories import create_story, get_past_time
 from yelpaze.models import StoryStatus
+from yelpaze.services import similar_stories
 from yelpaze.services.similar_stories import find_similar_story_ids
 
 TITLE = "Tarihi taş köprü trafiğe açıldı"
@@ -36,3 +37,12 @@ def test_archived_story_has_no_similar_stories(db_session):
     create_story(db_session, title=TITLE)
 
     assert find_similar_story_ids(db_session, story.id, limit=10) == []
+
+
+def test_only_stories_nearest_in_time_are_compared(db_session, monkeypatch):
+    monkeypatch.setattr(similar_stories, "MAX_COMPARED_STORY_COUNT", 2)
+    _, story, nearest_story = (
+        create_story(db_session, published_at=get_past_time(hours=age)) for age in (1, 10, 12)
+    )
+
+    assert find_similar_story_ids(db_session, story.id, limit=10) == [nearest_story.id]

@@ -4,7 +4,7 @@ from collections import defaultdict
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, select
+from sqlalchemy import ColumnElement, Text, and_, select
 from sqlalchemy.orm import Session
 
 from yelpaze.domain.clusterer import CLUSTERING_WINDOW
@@ -26,16 +26,24 @@ def load_pending_articles(db_session: Session) -> list[ClusterArticle]:
     return [ClusterArticle(*row) for row in rows]
 
 
+def build_window_condition(start: datetime, end: datetime) -> ColumnElement[bool]:
+    """Match the open stories last updated within CLUSTERING_WINDOW of `start` to `end`."""
+    return and_(
+        Story.status == StoryStatus.OPEN,
+        Story.article_count > 0,
+        Story.last_updated_at.between(start - CLUSTERING_WINDOW, end + CLUSTERING_WINDOW),
+    )
+
+
 def load_open_clusters(db_session: Session, start: datetime, end: datetime) -> list[Cluster]:
-    """Return the open stories last updated within CLUSTERING_WINDOW of `start` to `end`."""
+    return load_clusters(db_session, build_window_condition(start, end))
+
+
+def load_clusters(db_session: Session, story_condition: ColumnElement[bool]) -> list[Cluster]:
     statement = (
         SELECT_CLUSTER_ARTICLES.add_columns(Story.id, Story.is_curated)
         .join_from(Article, Story)
-        .where(
-            Story.status == StoryStatus.OPEN,
-            Story.article_count > 0,
-            Story.last_updated_at.between(start - CLUSTERING_WINDOW, end + CLUSTERING_WINDOW),
-        )
+        .where(story_condition)
     )
     articles_by_story: dict[tuple[UUID, bool], list[ClusterArticle]] = defaultdict(list)
     for *article_columns, story_id, is_curated in db_session.execute(statement):
