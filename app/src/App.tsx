@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold'
-import Ionicons from '@expo/vector-icons/Ionicons'
+import ioniconsFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'
 import { useFonts } from 'expo-font'
 import { ExpoRoot } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
@@ -15,7 +15,7 @@ const FONTS = {
   Inter_600SemiBold,
   Inter_700Bold,
   Inter_800ExtraBold,
-  ...Ionicons.font,
+  Ionicons: ioniconsFont,
 }
 
 const routeContext = require.context('./app', true, /\.tsx$/)

@@ -27,4 +27,6 @@ jest.mock('react-native-reanimated/mock', () => {
 })
 
 // The app loads its fonts before the first screen. An icon would otherwise load one outside act().
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }))
+jest.mock('@react-native-vector-icons/ionicons', () =>
+  jest.requireActual('@react-native-vector-icons/ionicons/static'),
+)

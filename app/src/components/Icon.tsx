@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons'
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons'
 import { useTheme } from '@rneui/themed'
 import type { ColorName } from '../theme'
 
-export type IconName = keyof typeof Ionicons.glyphMap
+export type IconName = IoniconsIconName
 
 interface IconProps {
   name: IconName
