@@ -6,6 +6,8 @@ import { SnackbarProvider } from '../components/Snackbar'
 import { useAppSelector } from '../store/hooks'
 import { selectIsOnboarded } from '../store/profileSlice'
 
+export { RenderErrorScreen as ErrorBoundary } from '../components/RenderErrorScreen'
+
 // Keeps the tabs underneath a screen that a link opens.
 export const unstable_settings = { anchor: '(tabs)' }
 
