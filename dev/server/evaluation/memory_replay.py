@@ -21,14 +21,14 @@ class MemoryReplay:
         self, similarity_function: SimilarityFunction = calculate_similarity
     ) -> list[list[CorpusArticle]]:
         """Return the articles of each story. Only what the database stores outlasts a run."""
-        closed_clusters: list[Cluster] = []
+        closed_stories = []
         clusters: list[Cluster] = []
         for _, batch in split_into_batches(self._articles):
             window_start = batch[0].published_at - CLUSTERING_WINDOW
             open_clusters = []
             for cluster in clusters:
                 if cluster.last_updated_at < window_start:
-                    closed_clusters.append(cluster)
+                    closed_stories.append(self.get_corpus_articles(cluster))
                 else:
                     open_clusters.append(cluster)
             new_articles = [self._convert_article(article) for article in batch]
@@ -38,7 +38,7 @@ class MemoryReplay:
             clusters = [
                 cluster for cluster in open_clusters if cluster.articles[0] not in moved_articles
             ] + grown_clusters
-        return [self.get_corpus_articles(cluster) for cluster in closed_clusters + clusters]
+        return closed_stories + [self.get_corpus_articles(cluster) for cluster in clusters]
 
     def get_corpus_articles(self, cluster: Cluster) -> list[CorpusArticle]:
         return [self._articles_by_id[article.id] for article in cluster.articles]
