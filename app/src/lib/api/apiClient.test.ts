@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios'
 import { createFakeServices } from '../../../tests/support/fakeServices'
 import { createApiClient } from './apiClient'
 import { toApiError } from './apiError'
@@ -28,4 +29,20 @@ test("a captive portal's page counts as offline, not as an accepted request", as
   const result = await client.sendRequest({ url: '/health' }).catch(toApiError)
 
   expect(result).toMatchObject({ code: 'offline' })
+})
+
+test.each([
+  [9_999, 'offline'],
+  [10_000, 'timeout'],
+])('a network error after %d ms has the code %s', async (durationMs, expectedCode) => {
+  jest.useFakeTimers()
+  const { adapter, client } = createClient('{}')
+  adapter.mockImplementation(async () => {
+    jest.advanceTimersByTime(durationMs)
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK)
+  })
+
+  const error = await client.sendRequest({ url: '/health' }).catch(toApiError)
+
+  expect(error.code).toBe(expectedCode)
 })

@@ -29,6 +29,7 @@ export function createApiClient(options: ApiClientOptions) {
 
   async function sendRequest<Body>(request: ApiRequest, token?: string | null): Promise<Body> {
     const headers = token ? { Authorization: `Bearer ${token}` } : {}
+    const startTimeMs = Date.now()
     try {
       const response = await http.request<Body>({
         ...request,
@@ -43,6 +44,10 @@ export function createApiClient(options: ApiClientOptions) {
       return response.data
     } catch (error) {
       const { code } = toApiError(error)
+      // React Native on Android reports an expired `timeout` as a network error.
+      if (code === 'offline' && Date.now() - startTimeMs >= REQUEST_TIMEOUT_MS) {
+        throw new AxiosError(`No response in ${REQUEST_TIMEOUT_MS} ms`, AxiosError.ETIMEDOUT)
+      }
       if (code !== 'timeout') onReachabilityResult(code !== 'offline')
       throw error
     }
