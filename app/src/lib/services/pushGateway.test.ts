@@ -6,7 +6,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
@@ -53,6 +53,14 @@ describe('register', () => {
     Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ type: 'ios', data: 'a1b2' })
 
     expect(await createPushGateway().register()).toBe('ios:a1b2')
+  })
+
+  test('does not request a permission that is already granted', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: true })
+    Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ type: 'android', data: 'a1b2' })
+
+    expect(await createPushGateway().register()).toBe('android:a1b2')
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled()
   })
 
   test('returns null when the permission is denied', async () => {

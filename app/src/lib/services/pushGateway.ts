@@ -34,8 +34,11 @@ async function register(): Promise<string | null> {
       importance: Notifications.AndroidImportance.HIGH,
     })
   }
-  const { granted } = await Notifications.requestPermissionsAsync()
-  if (!granted) return null
+  // On Android even a granted request can pause and resume the app, and each resume registers.
+  if ((await getPermissionStatus()) !== 'granted') {
+    const { granted } = await Notifications.requestPermissionsAsync()
+    if (!granted) return null
+  }
 
   // The token request rejects offline or without a push service; the next launch repeats it.
   const token = await Notifications.getDevicePushTokenAsync().catch(() => null)
