@@ -36,12 +36,23 @@ test.each([
   ['keeps the device id if the phone returns none', 'granted', null, 'ios:old'],
   ['clears the device id after a revoked permission', 'denied', 'ios:new', null],
 ])('a launch %s', async (_name, permission, deviceId, expectedDeviceId) => {
-  const environment = await createEnvironment({ settings: { pushDeviceId: 'ios:old' } })
+  const environment = await createEnvironment({
+    settings: { notifyImportant: true, pushDeviceId: 'ios:old' },
+  })
   Object.assign(environment.services.pushGateway, { permission, deviceId })
 
   await launchStore(environment)
 
   expect(environment.server.profile.settings.pushDeviceId).toBe(expectedDeviceId)
+})
+
+test('a launch with permission uploads no device id while notifications are off', async () => {
+  const environment = await createEnvironment({ settings: { notifyImportant: false } })
+  environment.services.pushGateway.permission = 'granted'
+
+  await launchStore(environment)
+
+  expect(environment.server.profile.settings.pushDeviceId).toBeNull()
 })
 
 test('a permission granted in the system settings completes a denied request', async () => {

@@ -77,12 +77,14 @@ function registerPushDevice(): AppThunk<Promise<void>> {
 
 /** Reads what can change outside the app: the time zone, the push permission and the token. */
 export function refreshDeviceSettings(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { pushGateway }) => {
+  return async (dispatch, getState, { pushGateway }) => {
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions()
     if (IANA_TIME_ZONE_PATTERN.test(timeZone)) dispatch(updateSettings({ timeZone }))
     const permission = await pushGateway.getPermissionStatus()
     dispatch(pushPermissionRead(permission))
-    if (permission === 'granted') await dispatch(registerPushDevice())
+    // Android 12 and earlier grant the permission without a prompt, so it is not consent.
+    const { notifyImportant } = selectSettings(getState())
+    if (permission === 'granted' && notifyImportant) await dispatch(registerPushDevice())
     else dispatch(updateSettings({ pushDeviceId: null }))
   }
 }
