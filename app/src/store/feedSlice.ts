@@ -3,12 +3,16 @@ import { toApiError, type ApiError } from '../lib/api/apiError'
 import type { StoryCard, StoryPage } from '../lib/api/schema'
 import { PROFILE_ACTION_KINDS } from './pendingActions'
 import { sendAfterDelivery } from './queueDelivery'
-import { localDataReset, storyMerged } from './sharedActions'
+import { appLaunched, localDataReset, storyMerged } from './sharedActions'
 import { deduplicateById, PAGE_SIZE } from './storyLists'
 import type { AppDispatch, AppThunk } from './types'
 
+const MAX_CACHED_STORY_COUNT = 100
+
 interface FeedState {
   stories: StoryCard[]
+  /** The latest stories across refreshes, which are listed at launch and offline. */
+  cachedStories: StoryCard[]
   /** When the first page was fetched, in epoch milliseconds. */
   fetchedAt: number | null
   nextCursor: string | null
@@ -20,11 +24,20 @@ interface FeedState {
 
 const initialState: FeedState = {
   stories: [],
+  cachedStories: [],
   fetchedAt: null,
   nextCursor: null,
   activeRequest: null,
   firstPageError: null,
   nextPageError: null,
+}
+
+function deduplicateStories(stories: StoryCard[]): StoryCard[] {
+  return deduplicateById(stories, (story) => story.id)
+}
+
+function listKnownStories({ stories, cachedStories }: FeedState): StoryCard[] {
+  return deduplicateStories([...stories, ...cachedStories])
 }
 
 /** Fetches the page after the cursor; null is the first page. */
@@ -48,6 +61,9 @@ export const feedSlice = createSlice({
   reducers: {},
   extraReducers(builder) {
     builder
+      .addCase(appLaunched, (state) => {
+        state.stories = listKnownStories(state)
+      })
       .addCase(fetchFeedPage.pending, (state, { meta }) => {
         const isFirstPage = meta.arg === null
         state.activeRequest = { id: meta.requestId, isFirstPage }
@@ -60,7 +76,8 @@ export const feedSlice = createSlice({
           state.stories = []
           state.fetchedAt = payload.fetchedAt
         }
-        state.stories = deduplicateById([...state.stories, ...payload.items], (story) => story.id)
+        state.stories = deduplicateStories([...state.stories, ...payload.items])
+        state.cachedStories = listKnownStories(state).slice(0, MAX_CACHED_STORY_COUNT)
         state.nextCursor = payload.nextCursor
         state.activeRequest = null
       })
@@ -68,11 +85,13 @@ export const feedSlice = createSlice({
         if (state.activeRequest?.id !== meta.requestId) return
         if (state.activeRequest.isFirstPage) state.firstPageError = error
         else state.nextPageError = error
+        if (error.code === 'offline') state.stories = listKnownStories(state)
         state.activeRequest = null
       })
       .addCase(storyMerged, (state, { payload: { mergedStoryId, target } }) => {
-        const stories = state.stories.map((story) => (story.id === mergedStoryId ? target : story))
-        state.stories = deduplicateById(stories, (story) => story.id)
+        const resolveStory = (story: StoryCard) => (story.id === mergedStoryId ? target : story)
+        state.stories = deduplicateStories(state.stories.map(resolveStory))
+        state.cachedStories = deduplicateStories(state.cachedStories.map(resolveStory))
       })
       .addCase(localDataReset, () => initialState)
   },

@@ -11,15 +11,13 @@ import { queueSlice } from './queueSlice'
 import { savedSlice } from './savedSlice'
 import { statusSlice } from './statusSlice'
 
-const MAX_CACHED_STORY_COUNT = 100
-
 const cachedStoriesSchema = z.array(z.looseObject({ id: z.string(), headline: z.string() }))
 
 /** A cache that fails the schema throws, and the feed then starts empty. */
 const cachedStoriesTransform = createTransform<unknown[], unknown>(
-  (stories) => stories.slice(0, MAX_CACHED_STORY_COUNT),
+  (stories) => stories,
   (storedValue) => cachedStoriesSchema.parse(storedValue),
-  { whitelist: ['stories'] },
+  { whitelist: ['cachedStories'] },
 )
 
 /** Stores a slice under its own key, so that an unreadable value never affects another slice. */
@@ -41,7 +39,7 @@ export function createRootReducer() {
     history: persistSlice(historySlice, { version: 1 }),
     feed: persistSlice(feedSlice, {
       version: 1,
-      whitelist: ['stories', 'fetchedAt'],
+      whitelist: ['cachedStories', 'fetchedAt'],
       transforms: [cachedStoriesTransform],
     }),
     status: statusSlice.reducer,

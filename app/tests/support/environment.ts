@@ -75,7 +75,7 @@ async function seedReader(server: FakeServer, secureStorage, options: Environmen
   })
   if (cachedStories.length > 0) {
     await writeStoredSlice('feed', {
-      stories: cachedStories,
+      cachedStories,
       fetchedAt: Date.parse(getTimeMinutesAgo(30)),
     })
   }
