@@ -32,6 +32,18 @@ test('the dark theme overrides a light system theme', async () => {
   expect(screen.getByText('Ayarlar')).toHaveStyle({ color: '#F1EFF6' })
 })
 
+test.each([
+  ['Koyu', 'dark'],
+  ['Sistem', 'unspecified'],
+])('the theme %s sets the native colour scheme to %s', async (name, expectedColorScheme) => {
+  const environment = await createEnvironment({ settings: { theme: 'light' } })
+  await renderApp(environment, '/settings')
+
+  await pressElement('radio', name)
+
+  expect(environment.services.setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme)
+})
+
 test('turning usage data off stores the analytics opt-out', async () => {
   const environment = await createEnvironment({ settings: { analyticsOptOut: false } })
   await renderApp(environment, '/settings')

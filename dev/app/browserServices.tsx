@@ -65,6 +65,10 @@ export const browserServices = {
     removeItem: (key) => AsyncStorage.removeItem(`secure:${key}`),
   },
   shareLink,
+  setColorScheme(colorScheme) {
+    const { style } = document.documentElement
+    style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme
+  },
   ArticleView,
   TimePicker,
 } satisfies Partial<Services>

@@ -1,8 +1,5 @@
 import { App } from '@yelpaze/app/src/App'
-import { ArticleView } from '@yelpaze/app/src/lib/services/ArticleView'
-import { secureStorage } from '@yelpaze/app/src/lib/services/secureStorage'
-import { shareLink } from '@yelpaze/app/src/lib/services/shareLink'
-import { TimePicker } from '@yelpaze/app/src/lib/services/TimePicker'
+import { nativeServices } from '@yelpaze/app/src/lib/services/nativeServices'
 import type { Services } from '@yelpaze/app/src/lib/services/types'
 import { registerRootComponent } from 'expo'
 import Constants from 'expo-constants'
@@ -26,7 +23,7 @@ const services: Services = {
   apiBaseUrl,
   contactEmail: 'iletisim@yelpaze.example',
   pushGateway: startFakePushGateway(apiBaseUrl, showNotification),
-  ...(isBrowser ? browserServices : { secureStorage, shareLink, ArticleView, TimePicker }),
+  ...(isBrowser ? browserServices : nativeServices),
 }
 
 function Root() {

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useMemo, type PropsWithChildren } from 'react'
 import { useColorScheme } from 'react-native'
+import { useServices } from '../lib/services/ServicesContext'
 import { useAppSelector } from '../store/hooks'
 import { selectThemePreference } from '../store/profileSlice'
 import { themes } from '../theme'
@@ -11,6 +12,11 @@ import { themes } from '../theme'
 export function AppThemeProvider({ children }: PropsWithChildren) {
   const preference = useAppSelector(selectThemePreference)
   const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const { setColorScheme } = useServices()
+
+  useEffect(() => {
+    setColorScheme(preference === 'system' ? 'unspecified' : preference)
+  }, [preference, setColorScheme])
   return (
     <ThemeProvider theme={themes[preference === 'system' ? systemMode : preference]}>
       <SystemAppearance>{children}</SystemAppearance>

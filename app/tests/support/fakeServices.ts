@@ -42,6 +42,7 @@ export function createFakeServices(httpAdapter: AxiosAdapter) {
     },
     pushGateway: new FakePushGateway(),
     shareLink: jest.fn().mockResolvedValue(undefined),
+    setColorScheme: jest.fn(),
     ArticleView,
     TimePicker,
   }

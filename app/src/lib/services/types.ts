@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
+import type { ColorSchemeName } from 'react-native'
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>
@@ -48,6 +49,8 @@ export interface Services {
   secureStorage: SecureStorage
   pushGateway: PushGateway
   shareLink: (link: SharedLink) => Promise<void>
+  /** Themes what the system draws: dialogs, the share sheet, the keyboard and scroll bars. */
+  setColorScheme: (colorScheme: ColorSchemeName) => void
   ArticleView: ComponentType<ArticleViewProps>
   TimePicker: ComponentType<TimePickerProps>
 }
