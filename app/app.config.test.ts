@@ -1,4 +1,5 @@
 import createConfig from './app.config'
+import appJson from './app.json'
 
 function loadConfig(environment) {
   jest.replaceProperty(process, 'env', environment)
@@ -29,4 +30,8 @@ test('rejects an API URL without TLS', () => {
   expect(() => loadConfig(environment)).toThrow(
     "YELPAZE_API_URL must be set to the API's https URL",
   )
+})
+
+test("turns off the router's sitemap, which lists the editor routes", () => {
+  expect(appJson.expo.plugins).toContainEqual(['expo-router', { sitemap: false }])
 })
