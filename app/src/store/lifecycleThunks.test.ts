@@ -7,6 +7,7 @@ import { saveStory } from './libraryThunks'
 import { resetLocalData } from './lifecycleThunks'
 import { selectIsOnboarded } from './profileSlice'
 import { completeOnboarding } from './profileThunks'
+import { selectRefusalCode } from './statusSlice'
 
 const INTERESTS = ['health', 'science', 'world']
 
@@ -139,4 +140,15 @@ test('a save that gets 401 after a reset is not sent to a new session', async ()
   await advanceTime(5000)
 
   expect(environment.server.profilesByToken.size).toBe(0)
+})
+
+test('a reset that secureStorage fails is reported and keeps the data', async () => {
+  const environment = await createEnvironment({ savedStories: buildStoryCards(1) })
+  const app = await launchStore(environment)
+  environment.services.secureStorage.setItem = () => Promise.reject(new Error('Keystore error'))
+
+  await app.dispatch(resetLocalData())
+
+  expect(selectRefusalCode(app.getState())).toBe('internal_error')
+  expect(app.getSavedIds()).toEqual(['story-1'])
 })

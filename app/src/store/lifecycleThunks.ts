@@ -2,6 +2,7 @@ import { api } from './api'
 import { refreshDeviceSettings } from './profileThunks'
 import { restoreEditorSession } from './editorSessionSlice'
 import { localDataReset } from './sharedActions'
+import { changeRefused } from './statusSlice'
 import { synchronize } from './sync'
 import type { AppThunk } from './types'
 
@@ -22,7 +23,13 @@ export function prepareLaunch(): AppThunk<Promise<void>> {
 /** Clears the phone at once; the server profile is deleted as soon as the server is reachable. */
 export function resetLocalData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient }) => {
-    await apiClient.scheduleProfileDeletion()
+    try {
+      await apiClient.scheduleProfileDeletion()
+    } catch {
+      // Without pendingDeletionToken in secureStorage, the server profile could never be deleted.
+      dispatch(changeRefused('internal_error'))
+      return
+    }
     dispatch(localDataReset())
     dispatch(api.util.resetApiState())
     void dispatch(refreshDeviceSettings())
