@@ -1,5 +1,6 @@
 import { makeStyles } from '@rneui/themed'
-import { View } from 'react-native'
+import { useEffect } from 'react'
+import { AccessibilityInfo, Platform, View } from 'react-native'
 import { strings } from '../i18n/tr'
 import { formatRelativeTime, type Timestamp } from '../lib/time'
 import { useNow } from '../lib/useNow'
@@ -52,6 +53,11 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: Timestamp | null }) {
 }
 
 export function ErrorBanner({ message, onRetry }: { message: string; onRetry?: () => void }) {
+  // iOS has no live regions, so VoiceOver would not report a failed request.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+
   return (
     <Banner
       tone="error"
