@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { useFormState } from 'react-hook-form'
 import { strings } from '../../i18n/tr'
+import { useCloseOnSuccess } from '../../lib/useCloseOnSuccess'
 import { ErrorBanner } from '../Banner'
 import { Button } from '../Button'
 import { FormContainer } from '../FormContainer'
 import { UnsavedChangesGuard } from '../UnsavedChangesGuard'
 import { useFormDraft } from './FormDrafts'
-import { useCloseOnSuccess } from './useCloseOnSuccess'
 
 interface EditorFormProps {
   /** Identifies the edited record. */

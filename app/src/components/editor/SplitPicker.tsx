@@ -3,6 +3,7 @@ import { strings } from '../../i18n/tr'
 import type { StoryDetail } from '../../lib/api/schema'
 import { getErrorMessage } from '../../lib/editor/errorMessage'
 import { navigateBack } from '../../lib/navigation'
+import { useCloseOnSuccess } from '../../lib/useCloseOnSuccess'
 import { editorApi } from '../../store/editorApi'
 import { ErrorBanner } from '../Banner'
 import { Button } from '../Button'
@@ -14,7 +15,6 @@ import { useSnackbar } from '../Snackbar'
 import { Text } from '../Text'
 import { ArticleCheckbox } from './ArticleCheckbox'
 import { SelectedStory } from './SelectedStory'
-import { useCloseOnSuccess } from './useCloseOnSuccess'
 
 const texts = strings.storySplit
 

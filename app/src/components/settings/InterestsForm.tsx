@@ -1,6 +1,5 @@
-import { useEffect } from 'react'
 import { strings } from '../../i18n/tr'
-import { navigateBack } from '../../lib/navigation'
+import { useCloseOnSuccess } from '../../lib/useCloseOnSuccess'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { MIN_INTEREST_COUNT, selectInterests } from '../../store/profileSlice'
 import { updateSettings } from '../../store/profileThunks'
@@ -24,10 +23,7 @@ export function InterestsForm() {
     showSnackbar({ message: strings.interestSettings.saved })
   })
 
-  // Navigation waits for the render that disables UnsavedChangesGuard.
-  useEffect(() => {
-    if (isSubmitSuccessful) navigateBack()
-  }, [isSubmitSuccessful])
+  useCloseOnSuccess(isSubmitSuccessful)
 
   return (
     <OnboardingStep
