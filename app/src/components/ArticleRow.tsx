@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed'
 import { View } from 'react-native'
 import { strings } from '../i18n/tr'
 import type { ArticlePreview } from '../lib/api/schema'
-import { getLeaningBucket } from '../lib/leaning'
+import { formatSourceLabel } from '../lib/leaning'
 import { formatRelativeTime, formatShortRelativeTime } from '../lib/time'
 import { useNow } from '../lib/useNow'
 import { Icon } from './Icon'
@@ -15,47 +15,35 @@ interface ArticleRowProps {
   summary?: string | null
   read?: boolean
   onPress: () => void
-  /** Makes the badge and the source's name a separate button. */
-  onSourcePress?: () => void
+  onSourcePress: () => void
 }
 
 export function ArticleRow({ article, summary, read, onPress, onSourcePress }: ArticleRowProps) {
   const styles = useStyles()
   const now = useNow()
   const { source, title, publishedAt } = article
-  const sourceLabel = `${source.name}, ${strings.leanings.buckets[getLeaningBucket(source.leaning)]}`
+  const sourceLabel = formatSourceLabel(source)
   const labelParts = [
     title,
     sourceLabel,
     formatRelativeTime(publishedAt, now),
     read && strings.storyCard.read,
   ]
-  const sourceContent = (
-    <>
-      <LeaningBadge leaning={source.leaning} />
-      <Text variant="captionStrong" color="textSecondary" numberOfLines={1} style={styles.name}>
-        {source.name}
-      </Text>
-    </>
-  )
 
   return (
     <View>
       <View style={styles.header}>
-        {onSourcePress ? (
-          <Touchable
-            aria-label={strings.articleRow.aboutSource(sourceLabel)}
-            onPress={() => onSourcePress()}
-            style={styles.source}
-          >
-            {sourceContent}
-          </Touchable>
-        ) : (
-          <View aria-hidden style={[styles.source, styles.inert]}>
-            {sourceContent}
-          </View>
-        )}
-        <View aria-hidden style={[styles.status, styles.inert]}>
+        <Touchable
+          aria-label={strings.articleRow.aboutSource(sourceLabel)}
+          onPress={() => onSourcePress()}
+          style={styles.source}
+        >
+          <LeaningBadge leaning={source.leaning} />
+          <Text variant="captionStrong" color="textSecondary" numberOfLines={1} style={styles.name}>
+            {source.name}
+          </Text>
+        </Touchable>
+        <View aria-hidden style={styles.status}>
           {read && <Icon name="checkmark-circle" size={15} color="primary" />}
           <Text variant="caption" color="textSecondary">
             {formatShortRelativeTime(publishedAt, now)}
@@ -103,8 +91,7 @@ const useStyles = makeStyles(({ sizes, spacing }) => ({
     paddingVertical: spacing.md,
   },
   name: { flexShrink: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  inert: { pointerEvents: 'none' },
+  status: { pointerEvents: 'none', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   // The body extends beneath the header, so the whole row opens the article and no buttons nest.
   body: {
     gap: spacing.xs,

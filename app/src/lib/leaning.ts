@@ -1,5 +1,6 @@
+import { strings } from '../i18n/tr'
 import type { ColorName } from '../theme'
-import type { StoryCard } from './api/schema'
+import type { ArticleSource, StoryCard } from './api/schema'
 
 export const RATED_BUCKETS = ['left', 'centre', 'right'] as const
 export const BUCKETS = [...RATED_BUCKETS, 'unrated'] as const
@@ -25,6 +26,25 @@ export function getLeaningBucket(leaning: number | null): Bucket {
   if (leaning === null) return 'unrated'
   if (leaning === 0) return 'centre'
   return leaning < 0 ? 'left' : 'right'
+}
+
+export function countSourcesByBucket(sources: ArticleSource[]): BucketCounts {
+  const counts = { leftCount: 0, centreCount: 0, rightCount: 0 }
+  for (const source of sources) {
+    const bucket = getLeaningBucket(source.leaning)
+    if (bucket !== 'unrated') counts[`${bucket}Count`] += 1
+  }
+  return counts
+}
+
+/** For example "Kıyı Postası, Sol". */
+export function formatSourceLabel({ name, leaning }: ArticleSource): string {
+  return `${name}, ${strings.leanings.buckets[getLeaningBucket(leaning)]}`
+}
+
+/** For example "Sol · 3 kaynak". */
+export function formatBucketHeading(bucket: Bucket, sourceCount: number): string {
+  return `${strings.leanings.buckets[bucket]} · ${strings.counts.sources(sourceCount)}`
 }
 
 interface BarSegment {

@@ -1,12 +1,11 @@
 import { router } from 'expo-router'
-import { strings } from '../../i18n/tr'
 import type { EditorSource } from '../../lib/api/schema'
 import {
   describeSourceHealth,
   getSourceHealth,
   type SourceHealth,
 } from '../../lib/editor/sourceHealth'
-import { getLeaningBucket } from '../../lib/leaning'
+import { formatSourceLabel } from '../../lib/leaning'
 import { useNow } from '../../lib/useNow'
 import type { ColorName } from '../../theme'
 import { LeaningBadge } from '../LeaningBadge'
@@ -29,11 +28,10 @@ export function SourceHealthRows({ sources }: { sources: EditorSource[] }) {
     <RowList>
       {sources.map((source) => {
         const healthText = describeSourceHealth(source, now)
-        const bucketLabel = strings.leanings.buckets[getLeaningBucket(source.leaning)]
         return (
           <ListRow
             key={source.id}
-            aria-label={`${source.name}, ${bucketLabel}, ${healthText}`}
+            aria-label={`${formatSourceLabel(source)}, ${healthText}`}
             title={source.name}
             subtitle={healthText}
             subtitleColor={HEALTH_COLORS[getSourceHealth(source)]}

@@ -1,6 +1,7 @@
 import { strings } from '../../i18n/tr'
 import type { EditorSource } from '../../lib/api/schema'
-import { countSourcesByBucket, getSourceHealth } from '../../lib/editor/sourceHealth'
+import { getSourceHealth } from '../../lib/editor/sourceHealth'
+import { countSourcesByBucket } from '../../lib/leaning'
 import { Card } from '../Card'
 import { HeadingRow } from '../HeadingRow'
 import { LeaningBar } from '../LeaningBar'

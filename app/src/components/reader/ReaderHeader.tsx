@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { Linking } from 'react-native'
 import { strings } from '../../i18n/tr'
 import type { ArticlePreview } from '../../lib/api/schema'
-import { getLeaningBucket } from '../../lib/leaning'
+import { formatSourceLabel } from '../../lib/leaning'
 import { StackHeader } from '../Header'
 import { IconButton } from '../IconButton'
 import { LeaningBadge } from '../LeaningBadge'
@@ -17,7 +17,6 @@ export function ReaderHeader({ article: { source, title, url } }: { article: Art
   const styles = useStyles()
   const showSnackbar = useSnackbar()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
-  const bucketName = strings.leanings.buckets[getLeaningBucket(source.leaning)]
 
   function openInBrowser() {
     Linking.openURL(url).catch(() => showSnackbar({ message: strings.reader.browserFailed }))
@@ -37,7 +36,7 @@ export function ReaderHeader({ article: { source, title, url } }: { article: Art
       }
     >
       <Touchable
-        aria-label={strings.articleRow.aboutSource(`${source.name}, ${bucketName}`)}
+        aria-label={strings.articleRow.aboutSource(formatSourceLabel(source))}
         onPress={() => setIsSheetVisible(true)}
         style={styles.source}
       >

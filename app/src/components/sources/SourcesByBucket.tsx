@@ -1,6 +1,13 @@
 import { strings } from '../../i18n/tr'
 import type { Source } from '../../lib/api/schema'
-import { BUCKET_COLORS, BUCKETS, getLeaningBucket, type Bucket } from '../../lib/leaning'
+import {
+  BUCKET_COLORS,
+  BUCKETS,
+  countSourcesByBucket,
+  formatBucketHeading,
+  getLeaningBucket,
+  type Bucket,
+} from '../../lib/leaning'
 import { Card } from '../Card'
 import { LeaningBar } from '../LeaningBar'
 import { LeaningDisclaimer } from '../LeaningDisclaimer'
@@ -19,20 +26,13 @@ export function SourcesByBucket({ sources }: { sources: Source[] }) {
         <Text variant="cardTitle" role="heading">
           {strings.sourceDirectory.summary(sources.length)}
         </Text>
-        <LeaningBar
-          size="large"
-          counts={{
-            leftCount: countSources('left'),
-            centreCount: countSources('centre'),
-            rightCount: countSources('right'),
-          }}
-        />
+        <LeaningBar size="large" counts={countSourcesByBucket(sources)} />
         <LeaningDisclaimer />
       </Card>
       {BUCKETS.filter((bucket) => countSources(bucket) > 0).map((bucket) => (
         <RowSection
           key={bucket}
-          title={`${strings.leanings.buckets[bucket]} · ${strings.counts.sources(countSources(bucket))}`}
+          title={formatBucketHeading(bucket, countSources(bucket))}
           titleColor={BUCKET_COLORS[bucket].text}
         >
           {listSources(bucket).map((source) => (

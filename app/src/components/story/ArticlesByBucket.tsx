@@ -2,12 +2,17 @@ import { makeStyles } from '@rneui/themed'
 import { useState } from 'react'
 import { strings } from '../../i18n/tr'
 import type { Article } from '../../lib/api/schema'
-import { BUCKET_COLORS, BUCKETS, getLeaningBucket, type Bucket } from '../../lib/leaning'
+import {
+  BUCKET_COLORS,
+  BUCKETS,
+  formatBucketHeading,
+  getLeaningBucket,
+  type Bucket,
+} from '../../lib/leaning'
 import { ArticleListItem } from '../ArticleListItem'
 import { InlineAction } from '../InlineAction'
-import { RowList } from '../RowList'
 import { RowListSkeleton } from '../RowListSkeleton'
-import { SectionLabel } from '../SectionLabel'
+import { RowSection } from '../RowSection'
 import { Text } from '../Text'
 
 // Keeps every bucket within reach, and the first render short, on a story with many articles.
@@ -50,27 +55,25 @@ function BucketSection({ bucket, articles }: { bucket: Bucket; articles: Article
   const visibleArticles = isExpanded ? articles : articles.slice(0, COLLAPSED_ROW_COUNT)
   const hiddenCount = articles.length - visibleArticles.length
   return (
-    <>
-      <SectionLabel color={BUCKET_COLORS[bucket].text}>
-        {`${strings.leanings.buckets[bucket]} · ${strings.counts.sources(sourceCount)}`}
-      </SectionLabel>
-      <RowList>
-        {visibleArticles.map((article) => (
-          <ArticleListItem
-            key={article.id}
-            storyId={article.storyId}
-            article={article}
-            summary={article.summary}
-          />
-        ))}
-        {hiddenCount > 0 && (
-          <InlineAction
-            label={strings.story.showMoreArticles(hiddenCount)}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </RowList>
-    </>
+    <RowSection
+      title={formatBucketHeading(bucket, sourceCount)}
+      titleColor={BUCKET_COLORS[bucket].text}
+    >
+      {visibleArticles.map((article) => (
+        <ArticleListItem
+          key={article.id}
+          storyId={article.storyId}
+          article={article}
+          summary={article.summary}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <InlineAction
+          label={strings.story.showMoreArticles(hiddenCount)}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </RowSection>
   )
 }
 

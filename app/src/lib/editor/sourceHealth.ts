@@ -1,6 +1,5 @@
 import { strings } from '../../i18n/tr'
 import type { EditorSource, RssFeed } from '../api/schema'
-import { getLeaningBucket, type BucketCounts } from '../leaning'
 import { formatRelativeTime, formatShortRelativeTime } from '../time'
 
 export type SourceHealth = 'inactive' | 'noRssFeed' | 'failing' | 'pending' | 'working'
@@ -13,15 +12,6 @@ export function getSourceHealth({ active, rssFeeds }: EditorSource): SourceHealt
   if (rssFeeds.length === 0) return 'noRssFeed'
   if (rssFeeds.some((rssFeed) => rssFeed.failureCause)) return 'failing'
   return rssFeeds.some((rssFeed) => rssFeed.lastSuccessAt) ? 'working' : 'pending'
-}
-
-export function countSourcesByBucket(sources: EditorSource[]): BucketCounts {
-  const counts = { leftCount: 0, centreCount: 0, rightCount: 0 }
-  for (const source of sources) {
-    const bucket = getLeaningBucket(source.leaning)
-    if (bucket !== 'unrated') counts[`${bucket}Count`] += 1
-  }
-  return counts
 }
 
 /** For example "RSS 6 saattir yanıt vermiyor". Undefined unless the last poll failed. */
