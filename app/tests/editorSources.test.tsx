@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { getTimeMinutesAgo } from './support/builders'
 import { buildEditorSource, buildRssFeed } from './support/editorBuilders'
-import { createEditorEnvironment, fillField, getFieldMessage } from './support/editorConsole'
+import { createEditorEnvironment } from './support/editorConsole'
 import { advanceTime } from './support/environment'
 import { buildErrorReply } from './support/fakeAdapter'
+import { fillField, getFieldMessage } from './support/fields'
 import { pullToRefresh } from './support/listActions'
 import { pressElement } from './support/pressElement'
 import { renderApp } from './support/renderApp'
@@ -67,7 +68,7 @@ describe('list', () => {
     const { server } = await renderSources([buildEditorSource()])
     server.setReply('GET /editor/sources', buildErrorReply(503, 'database_unavailable'))
 
-    await pullToRefresh('source-list')
+    await pullToRefresh('resource-scroll-view')
 
     expect(screen.getByText('Örnek Gazete')).toBeVisible()
     expect(screen.getByRole('button', { name: 'Tekrar dene' })).toBeVisible()

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { RefreshControl } from 'react-native'
+import { screen } from '@testing-library/react-native'
 import { buildArticle, buildPerspectiveAnalysis } from './support/builders'
 import { advanceTime, createEnvironment } from './support/environment'
 import { buildErrorReply } from './support/fakeAdapter'
+import { pullToRefresh } from './support/listActions'
 import { pressElement } from './support/pressElement'
 import { renderApp } from './support/renderApp'
 
@@ -105,8 +105,7 @@ test('keeps the analysis below an error after a failed pull to refresh', async (
   const { server } = await renderPerspective(buildPerspective({ balance: 'balanced' }))
   server.setReply('GET /perspective', buildErrorReply(503, 'database_unavailable'))
 
-  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh')
-  await advanceTime()
+  await pullToRefresh('resource-scroll-view')
 
   expect(screen.getByText(/^Şu an hizmet veremiyoruz/)).toBeVisible()
   expect(screen.getByText('Okumaların dengeli görünüyor')).toBeVisible()

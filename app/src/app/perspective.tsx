@@ -1,11 +1,9 @@
-import { ScrollView } from 'react-native'
 import { StackHeader } from '../components/Header'
 import { PerspectiveSkeleton } from '../components/perspective/PerspectiveSkeleton'
 import { ReadingAnalysis } from '../components/perspective/ReadingAnalysis'
 import { ThresholdProgress } from '../components/perspective/ThresholdProgress'
-import { ResourceView } from '../components/ResourceView'
-import { Screen, useContentStyle } from '../components/Screen'
-import { ThemedRefreshControl } from '../components/ThemedRefreshControl'
+import { ResourceScrollView } from '../components/ResourceScrollView'
+import { Screen } from '../components/Screen'
 import { strings } from '../i18n/tr'
 import { usePerspective } from '../store/resourceHooks'
 
@@ -14,25 +12,15 @@ export default function PerspectiveScreen() {
   return (
     <Screen>
       <StackHeader title={strings.perspective.title} />
-      <ScrollView
-        contentContainerStyle={useContentStyle()}
-        refreshControl={
-          <ThemedRefreshControl
-            refreshing={perspective.isRefreshing}
-            onRefresh={perspective.refresh}
-          />
+      <ResourceScrollView resource={perspective} skeleton={<PerspectiveSkeleton />}>
+        {({ analysis, openCount }) =>
+          analysis ? (
+            <ReadingAnalysis analysis={analysis} openCount={openCount} />
+          ) : (
+            <ThresholdProgress openCount={openCount} />
+          )
         }
-      >
-        <ResourceView resource={perspective} skeleton={<PerspectiveSkeleton />}>
-          {({ analysis, openCount }) =>
-            analysis ? (
-              <ReadingAnalysis analysis={analysis} openCount={openCount} />
-            ) : (
-              <ThresholdProgress openCount={openCount} />
-            )
-          }
-        </ResourceView>
-      </ScrollView>
+      </ResourceScrollView>
     </Screen>
   )
 }

@@ -3,7 +3,7 @@ import type { Resource } from '../store/resource'
 import { ErrorState } from './ErrorState'
 import { StaleDataBanner } from './StaleDataBanner'
 
-interface ResourceViewProps<Data> {
+export interface ResourceViewProps<Data> {
   resource: Resource<Data>
   skeleton: ReactNode
   children: (data: Data) => ReactNode

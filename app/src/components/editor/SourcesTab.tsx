@@ -1,14 +1,11 @@
 import { router } from 'expo-router'
-import { ScrollView } from 'react-native'
 import { strings } from '../../i18n/tr'
 import type { EditorSource } from '../../lib/api/schema'
 import { useEditorSources } from '../../store/editorHooks'
 import { EmptyState } from '../EmptyState'
-import { ResourceView } from '../ResourceView'
+import { ResourceScrollView } from '../ResourceScrollView'
 import { RowListSkeleton } from '../RowListSkeleton'
-import { useContentStyle } from '../Screen'
 import { SectionLabel } from '../SectionLabel'
-import { ThemedRefreshControl } from '../ThemedRefreshControl'
 import { SourceHealthRows } from './SourceHealthRows'
 import { WorkingSourcesCard } from './WorkingSourcesCard'
 
@@ -19,20 +16,11 @@ export function openNewSource(): void {
 }
 
 export function SourcesTab() {
-  const contentStyle = useContentStyle()
   const sources = useEditorSources()
   return (
-    <ScrollView
-      testID="source-list"
-      contentContainerStyle={contentStyle}
-      refreshControl={
-        <ThemedRefreshControl refreshing={sources.isRefreshing} onRefresh={sources.refresh} />
-      }
-    >
-      <ResourceView resource={sources} skeleton={<RowListSkeleton rowCount={8} />}>
-        {({ items }) => <SourceSections sources={items} />}
-      </ResourceView>
-    </ScrollView>
+    <ResourceScrollView resource={sources} skeleton={<RowListSkeleton rowCount={8} />}>
+      {({ items }) => <SourceSections sources={items} />}
+    </ResourceScrollView>
   )
 }
 
