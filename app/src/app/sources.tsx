@@ -1,11 +1,10 @@
-import { makeStyles } from '@rneui/themed'
 import { useState } from 'react'
-import { View } from 'react-native'
 import { StackHeader } from '../components/Header'
 import { Screen } from '../components/Screen'
 import { SegmentedControl } from '../components/SegmentedControl'
 import { MethodExplanation } from '../components/sources/MethodExplanation'
 import { SourceDirectory } from '../components/sources/SourceDirectory'
+import { Toolbar } from '../components/Toolbar'
 import { strings } from '../i18n/tr'
 
 const SEGMENTS = [
@@ -14,20 +13,15 @@ const SEGMENTS = [
 ] as const
 
 export default function SourcesScreen() {
-  const styles = useStyles()
   const [segment, setSegment] = useState<'sources' | 'method'>('sources')
   const { title } = strings.sourceDirectory
   return (
     <Screen>
       <StackHeader title={title} />
-      <View style={styles.segments}>
+      <Toolbar>
         <SegmentedControl label={title} options={SEGMENTS} value={segment} onChange={setSegment} />
-      </View>
+      </Toolbar>
       {segment === 'sources' ? <SourceDirectory /> : <MethodExplanation />}
     </Screen>
   )
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  segments: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-}))

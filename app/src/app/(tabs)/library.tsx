@@ -1,12 +1,11 @@
-import { makeStyles } from '@rneui/themed'
 import { useState } from 'react'
-import { View } from 'react-native'
 import { OfflineBanner } from '../../components/Banner'
 import { TabHeader } from '../../components/Header'
 import { RecentList } from '../../components/library/RecentList'
 import { SavedList } from '../../components/library/SavedList'
 import { Screen } from '../../components/Screen'
 import { SegmentedControl } from '../../components/SegmentedControl'
+import { Toolbar } from '../../components/Toolbar'
 import { strings } from '../../i18n/tr'
 import { useAppSelector } from '../../store/hooks'
 import { selectIsOffline } from '../../store/statusSlice'
@@ -17,13 +16,12 @@ const SEGMENTS = [
 ] as const
 
 export default function LibraryScreen() {
-  const styles = useStyles()
   const isOffline = useAppSelector(selectIsOffline)
   const [segment, setSegment] = useState<'saved' | 'recent'>('saved')
   return (
     <Screen>
       <TabHeader title={strings.tabs.library} />
-      <View style={styles.controls}>
+      <Toolbar>
         <SegmentedControl
           label={strings.library.segmentsLabel}
           options={SEGMENTS}
@@ -31,12 +29,8 @@ export default function LibraryScreen() {
           onChange={setSegment}
         />
         {isOffline && <OfflineBanner />}
-      </View>
+      </Toolbar>
       {segment === 'saved' ? <SavedList /> : <RecentList />}
     </Screen>
   )
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-}))

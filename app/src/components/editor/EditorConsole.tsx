@@ -1,10 +1,9 @@
-import { makeStyles } from '@rneui/themed'
 import { useState } from 'react'
-import { View } from 'react-native'
 import { strings } from '../../i18n/tr'
 import { StackHeader } from '../Header'
 import { IconButton } from '../IconButton'
 import { SegmentedControl } from '../SegmentedControl'
+import { Toolbar } from '../Toolbar'
 import { SignOutButton } from './SignOutButton'
 import { openNewSource, SourcesTab } from './SourcesTab'
 import { StoriesTab } from './StoriesTab'
@@ -17,7 +16,6 @@ const TABS = [
 ] as const
 
 export function EditorConsole() {
-  const styles = useStyles()
   const [tab, setTab] = useState<'stories' | 'sources'>('stories')
   return (
     <>
@@ -32,14 +30,10 @@ export function EditorConsole() {
           </>
         }
       />
-      <View style={styles.tabs}>
+      <Toolbar>
         <SegmentedControl label={texts.sections} options={TABS} value={tab} onChange={setTab} />
-      </View>
+      </Toolbar>
       {tab === 'stories' ? <StoriesTab /> : <SourcesTab />}
     </>
   )
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-}))
