@@ -1,38 +1,10 @@
-import { useState } from 'react'
-import { InterestsStep } from '../components/onboarding/InterestsStep'
-import { LeaningsStep } from '../components/onboarding/LeaningsStep'
-import { NotificationsStep } from '../components/onboarding/NotificationsStep'
-import { OnboardingHeader } from '../components/onboarding/OnboardingHeader'
+import { OnboardingSteps } from '../components/onboarding/OnboardingSteps'
 import { Screen } from '../components/Screen'
-import type { Category } from '../lib/api/schema'
-import { useHardwareBack } from '../lib/useHardwareBack'
-import { useAppDispatch } from '../store/hooks'
-import { completeOnboarding } from '../store/profileThunks'
-
-const STEP_COUNT = 3
 
 export default function OnboardingScreen() {
-  const dispatch = useAppDispatch()
-  const [stepNumber, setStepNumber] = useState(1)
-  const [categories, setCategories] = useState<Category[]>([])
-  const showPreviousStep = stepNumber > 1 ? () => setStepNumber(stepNumber - 1) : undefined
-  useHardwareBack(showPreviousStep)
-
-  function submitInterests(selectedCategories: Category[]): void {
-    setCategories(selectedCategories)
-    setStepNumber(2)
-  }
-
   return (
     <Screen>
-      <OnboardingHeader stepNumber={stepNumber} stepCount={STEP_COUNT} onBack={showPreviousStep} />
-      {stepNumber === 1 && (
-        <InterestsStep initialCategories={categories} onSubmit={submitInterests} />
-      )}
-      {stepNumber === 2 && <LeaningsStep onContinue={() => setStepNumber(3)} />}
-      {stepNumber === 3 && (
-        <NotificationsStep onComplete={() => dispatch(completeOnboarding(categories))} />
-      )}
+      <OnboardingSteps />
     </Screen>
   )
 }
