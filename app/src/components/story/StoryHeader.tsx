@@ -1,14 +1,14 @@
-import { makeStyles, useTheme } from '@rneui/themed'
+import { makeStyles } from '@rneui/themed'
 import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import { useId, type ReactNode } from 'react'
+import { type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg'
 import { StackHeader } from '../Header'
 import { HeaderGradient } from '../HeaderGradient'
 import { Text } from '../Text'
+import { VerticalGradient } from '../VerticalGradient'
 
 const FADE_DURATION_MS = 160
 const FADE_TRANSITION = {
@@ -16,6 +16,12 @@ const FADE_TRANSITION = {
   transitionDuration: FADE_DURATION_MS,
 } as const
 const HEADLINE_ANIMATION = FadeIn.duration(FADE_DURATION_MS)
+const SCRIM_STOPS = [
+  { offset: 0, opacity: 0.6 },
+  { offset: 0.35, opacity: 0.38 },
+  { offset: 0.75, opacity: 0.08 },
+  { offset: 1, opacity: 0 },
+]
 
 interface StoryHeaderProps {
   headline: string
@@ -31,7 +37,7 @@ export function StoryHeader({ headline, actions, isOpaque, isHeadlineVisible }: 
   return (
     <View style={styles.header}>
       {isFocused && !isOpaque && <StatusBar style="light" />}
-      <Scrim />
+      <VerticalGradient color="imageScrim" stops={SCRIM_STOPS} />
       <Animated.View style={[styles.background, FADE_TRANSITION, { opacity: isOpaque ? 1 : 0 }]}>
         <HeaderGradient />
       </Animated.View>
@@ -44,26 +50,6 @@ export function StoryHeader({ headline, actions, isOpaque, isHeadlineVisible }: 
           </Animated.View>
         )}
       </StackHeader>
-    </View>
-  )
-}
-
-function Scrim() {
-  const { colors } = useTheme().theme
-  const gradientId = useId()
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.imageScrim} stopOpacity={0.6} />
-            <Stop offset={0.35} stopColor={colors.imageScrim} stopOpacity={0.38} />
-            <Stop offset={0.75} stopColor={colors.imageScrim} stopOpacity={0.08} />
-            <Stop offset={1} stopColor={colors.imageScrim} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
     </View>
   )
 }
