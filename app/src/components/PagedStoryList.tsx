@@ -10,7 +10,7 @@ import { StaleDataBanner } from './StaleDataBanner'
 import { StoryListSkeleton } from './StoryListSkeleton'
 import { ThemedRefreshControl } from './ThemedRefreshControl'
 
-const INITIAL_ROW_COUNT = 6
+export const INITIAL_ROW_COUNT = 6
 const NEXT_PAGE_THRESHOLD_VIEWPORTS = 1.5
 
 interface PagedStoryListProps<Item> {

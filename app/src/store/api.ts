@@ -22,6 +22,15 @@ export function provideTags(...tags: TagType[]) {
   return (_result: unknown, error: unknown): TagType[] => (error ? [...tags, 'FailedRead'] : tags)
 }
 
+export const CURSOR_PAGINATION = {
+  initialPageParam: null,
+  getNextPageParam: (page: StoryPage) => page.nextCursor,
+}
+
+export function getStoryPath(storyId: string): string {
+  return `/stories/${encodeURIComponent(storyId)}`
+}
+
 export const api = createApi({
   baseQuery,
   tagTypes: TAG_TYPES,
@@ -37,11 +46,11 @@ export const api = createApi({
         url: `/categories/${category}/feed`,
         params: { cursor, limit: PAGE_SIZE },
       }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       providesTags: provideTags('Story'),
     }),
     getStory: build.query<StoryDetail, string>({
-      query: (storyId) => ({ url: `/stories/${encodeURIComponent(storyId)}` }),
+      query: (storyId) => ({ url: getStoryPath(storyId) }),
       providesTags: provideTags('Story'),
     }),
     searchTags: build.query<TagList, string>({

@@ -11,7 +11,7 @@ import type {
   StoryPage,
   StorySplit,
 } from '../lib/api/schema'
-import { api, provideTags } from './api'
+import { api, CURSOR_PAGINATION, getStoryPath, provideTags } from './api'
 import { refreshFeed } from './feedSlice'
 import { PAGE_SIZE } from './storyLists'
 import type { AppDispatch } from './types'
@@ -36,10 +36,6 @@ async function refreshFeedAfterMutation(
   if (result.status === 'fulfilled') await dispatch(refreshFeed())
 }
 
-function getStoryPath(storyId: string): string {
-  return `/stories/${encodeURIComponent(storyId)}`
-}
-
 export const editorApi = api.injectEndpoints({
   endpoints: (build) => ({
     getEditorSources: build.query<EditorSourceList, undefined>({
@@ -62,7 +58,7 @@ export const editorApi = api.injectEndpoints({
         url: '/editor/stories',
         params: { search, cursor, limit: PAGE_SIZE },
       }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       providesTags: provideTags('Story'),
     }),
     getMergeCandidates: build.query<StoryList, string>({

@@ -9,10 +9,10 @@ import { navigateToFeed } from '../../lib/navigation'
 import { EmptyState } from '../EmptyState'
 import { HeadingRow } from '../HeadingRow'
 import type { IconName } from '../Icon'
+import { INITIAL_ROW_COUNT } from '../PagedStoryList'
 import { useContentStyle } from '../Screen'
 import { SectionLabel } from '../SectionLabel'
 
-const INITIAL_ROW_COUNT = 6
 const ROW_TRANSITION = LinearTransition.duration(200)
 
 interface LibraryItem {
