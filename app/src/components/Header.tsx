@@ -32,14 +32,13 @@ interface StackHeaderProps {
   /** Custom content between the back button and the actions. */
   children?: ReactNode
   actions?: ReactNode
-  onBack?: () => void
 }
 
-export function StackHeader({ title, children, actions, onBack = navigateBack }: StackHeaderProps) {
+export function StackHeader({ title, children, actions }: StackHeaderProps) {
   const styles = useStyles()
   return (
     <View style={[styles.header, styles.row]}>
-      <IconButton icon="chevron-back" label={strings.actions.back} onPress={onBack} />
+      <IconButton icon="chevron-back" label={strings.actions.back} onPress={navigateBack} />
       <View style={[styles.title, styles.stackTitle]}>
         {title ? (
           <Text variant="headline" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>

@@ -42,7 +42,7 @@ test('the save button is not nested in the button that opens the story', () => {
   const story = buildStoryCard({ headline: 'Vapur seferleri arttı' })
   const saveButton = <IconButton icon="bookmark" label="Kaydet" onPress={jest.fn()} />
 
-  renderWithTheme(<StoryCard story={story} saveButton={saveButton} onPress={jest.fn()} />)
+  renderWithTheme(<StoryCard story={story} actionButton={saveButton} onPress={jest.fn()} />)
 
   expect(screen.getByLabelText('Kaydet')).toBeOnTheScreen()
   expect(within(screen.getByLabelText(/Vapur/)).queryByLabelText('Kaydet')).toBeNull()

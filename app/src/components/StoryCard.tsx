@@ -28,7 +28,7 @@ interface StoryCardProps extends Pick<
   rank?: number
   read?: boolean
   /** An IconButton: `regular` on the large card's image, `plain` on the compact card. */
-  saveButton?: ReactNode
+  actionButton?: ReactNode
   footer?: ReactNode
 }
 
@@ -38,7 +38,7 @@ export function StoryCard({
   variant = 'compact',
   rank,
   read = false,
-  saveButton,
+  actionButton,
   footer,
   ...accessibilityProps
 }: StoryCardProps) {
@@ -89,13 +89,13 @@ export function StoryCard({
             </View>
             {hasThumbnail && <StoryImage {...image} iconSize={28} style={styles.thumbnail} />}
           </View>
-          <View style={!isLarge && Boolean(saveButton) && styles.barBesideButton}>
+          <View style={!isLarge && Boolean(actionButton) && styles.barBesideButton}>
             <LeaningBar counts={story} sourceCount={story.sourceCount} />
           </View>
         </View>
       </Container>
-      {saveButton ? (
-        <View style={isLarge ? styles.coverButton : styles.barButton}>{saveButton}</View>
+      {actionButton ? (
+        <View style={isLarge ? styles.coverButton : styles.barButton}>{actionButton}</View>
       ) : null}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Card>

@@ -7,7 +7,7 @@ import { StoryCard } from './StoryCard'
 
 interface StoryListItemProps extends Omit<
   ComponentProps<typeof StoryCard>,
-  'onPress' | 'read' | 'saveButton'
+  'onPress' | 'read' | 'actionButton'
 > {
   /** Set while the card follows a pointer, whose release on the card is not a press. */
   isPressIgnored?: boolean
@@ -27,7 +27,9 @@ export const StoryListItem = memo(function StoryListItem({
       onPress={() => {
         if (!isPressIgnored) openStory(story.id)
       }}
-      saveButton={<SaveButton story={story} variant={variant === 'large' ? 'regular' : 'plain'} />}
+      actionButton={
+        <SaveButton story={story} variant={variant === 'large' ? 'regular' : 'plain'} />
+      }
     />
   )
 })

@@ -44,7 +44,7 @@ export const EditorStoryCard = memo(function EditorStoryCard({
     <StoryCard
       story={story}
       onPress={() => openStory(story.id)}
-      saveButton={
+      actionButton={
         <IconButton
           icon="create-outline"
           label={texts.actionLabel(texts.edit, story.headline)}
