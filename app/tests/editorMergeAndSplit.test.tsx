@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native'
 import { buildArticle, buildStoryCard, buildStoryDetail } from './support/builders'
-import { createEditorEnvironment, fillField } from './support/editorConsole'
+import { createEditorEnvironment } from './support/editorConsole'
 import { advanceTime } from './support/environment'
 import { buildErrorReply } from './support/fakeAdapter'
+import { fillField } from './support/fields'
 import { pressElement } from './support/pressElement'
 import { renderApp } from './support/renderApp'
 

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { buildStoryCards } from './support/builders'
-import { createEditorEnvironment, fillField, getFieldMessage } from './support/editorConsole'
+import { createEditorEnvironment } from './support/editorConsole'
 import { advanceTime } from './support/environment'
 import { buildErrorReply } from './support/fakeAdapter'
+import { fillField, getFieldMessage } from './support/fields'
 import { pressElement } from './support/pressElement'
 import { renderApp } from './support/renderApp'
 

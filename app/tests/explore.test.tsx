@@ -1,23 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { buildTag } from './support/builders'
 import { advanceTime, createEnvironment } from './support/environment'
 import { buildErrorReply } from './support/fakeAdapter'
+import { fillField } from './support/fields'
 import { pressHardwareBack } from './support/hardwareBack'
+import { pullToRefresh } from './support/listActions'
+import { pressElement } from './support/pressElement'
 import { renderApp } from './support/renderApp'
-
-async function searchTags(text) {
-  fireEvent.changeText(screen.getByPlaceholderText('Etiket ara'), text)
-  // The first step ends the debounce; the second answers the request.
-  await advanceTime(300)
-  await advanceTime()
-}
 
 test('a category opens its feed', async () => {
   const app = await renderApp(await createEnvironment(), '/explore')
 
-  fireEvent.press(screen.getByRole('button', { name: 'Bilim' }))
-  await advanceTime()
+  await pressElement('button', 'Bilim')
 
   expect(app.getPathname()).toBe('/category/science')
 })
@@ -48,8 +43,7 @@ describe('popular tags', () => {
     await renderApp(environment, '/explore')
     environment.server.setReply('GET /tags/popular', { items: [buildTag({ label: 'Vapur' })] })
 
-    fireEvent.press(screen.getByText('Tekrar dene'))
-    await advanceTime()
+    await pressElement('button', 'Tekrar dene')
 
     expect(screen.getByText('Vapur')).toBeOnTheScreen()
   })
@@ -59,8 +53,7 @@ describe('popular tags', () => {
     await renderApp(environment, '/explore')
     environment.server.setReply('GET /tags/popular', { items: [buildTag({ label: 'Vapur' })] })
 
-    act(() => screen.getByTestId('explore-overview').props.refreshControl.props.onRefresh())
-    await advanceTime()
+    await pullToRefresh('explore-overview')
 
     expect(screen.getByText('Vapur')).toBeOnTheScreen()
   })
@@ -100,7 +93,7 @@ describe('tag search', () => {
     const environment = await createEnvironment()
     await renderApp(environment, '/explore')
 
-    await searchTags('i')
+    await fillField('Etiket ara', 'i')
 
     expect(screen.getByText('Aramak için en az 2 harf yaz.')).toBeOnTheScreen()
     expect(environment.server.getRequests('GET /tags')).toEqual([])
@@ -111,7 +104,7 @@ describe('tag search', () => {
     environment.server.setReply('GET /tags', { items: [buildTag({ label: 'İzmir' })] })
     await renderApp(environment, '/explore')
 
-    await searchTags('iz')
+    await fillField('Etiket ara', 'iz')
 
     expect(environment.server.getRequests('GET /tags')[0].params).toEqual({ prefix: 'iz' })
     expect(screen.getByText('İzmir')).toBeOnTheScreen()
@@ -119,11 +112,10 @@ describe('tag search', () => {
 
   test('leads from an empty result back to the categories', async () => {
     await renderApp(await createEnvironment(), '/explore')
-    await searchTags('zzz')
+    await fillField('Etiket ara', 'zzz')
     expect(screen.getByText('Etiket bulunamadı')).toBeOnTheScreen()
 
-    fireEvent.press(screen.getByText('Öne çıkanlara dön'))
-    await advanceTime()
+    await pressElement('button', 'Öne çıkanlara dön')
 
     expect(screen.getByRole('button', { name: 'Bilim' })).toBeOnTheScreen()
   })
@@ -133,7 +125,7 @@ describe('tag search', () => {
     environment.server.setReply('GET /tags', { items: [buildTag({ label: 'İzmir' })] })
     await renderApp(environment, '/explore')
     await environment.setConnected(false)
-    await searchTags('iz')
+    await fillField('Etiket ara', 'iz')
     expect(screen.getByText('Çevrimdışı')).toBeOnTheScreen()
 
     await environment.setConnected(true)
@@ -145,7 +137,7 @@ describe('tag search', () => {
 if (Platform.OS === 'android') {
   test('the hardware back button clears the search and stays on the tab', async () => {
     const app = await renderApp(await createEnvironment(), '/explore')
-    await searchTags('iz')
+    await fillField('Etiket ara', 'iz')
 
     await pressHardwareBack()
 

@@ -49,7 +49,7 @@ describe('saved stories', () => {
     await swipeRow(1)
 
     expect(getHeadlines()).toEqual(['Haber story-1', 'Haber story-3'])
-    expect([...server.profile.savedAtByStoryId.keys()]).toEqual(['story-1', 'story-3'])
+    expect(server.getSavedStoryIds()).toEqual(['story-1', 'story-3'])
   })
 
   test('the release of a swipe does not open the story', async () => {

@@ -243,6 +243,6 @@ describe('a merged story', () => {
 
     await pressElement('button', 'Kaydet')
 
-    expect([...server.profile.savedAtByStoryId.keys()]).toEqual(['target'])
+    expect(server.getSavedStoryIds()).toEqual(['target'])
   })
 })

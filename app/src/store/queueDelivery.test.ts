@@ -90,7 +90,7 @@ describe('delivery', () => {
     await app.dispatch(saveStory(story))
     await advanceTime(1000)
 
-    expect([...environment.server.profile.savedAtByStoryId.keys()]).toEqual(['story-1'])
+    expect(environment.server.getSavedStoryIds()).toEqual(['story-1'])
     expect(selectRefusalCode(app.getState())).toBeNull()
   })
 

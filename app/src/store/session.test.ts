@@ -48,7 +48,7 @@ test('parallel 401s create one session and keep every saved story', async () => 
   expect(server.requests.filter((request) => request.token === 'token-1')).toHaveLength(3)
   expect(server.getRequests('POST /session/anonymous')).toMatchObject([{ token: null }])
   expect(app.getSavedIds()).toEqual(SAVED_IDS)
-  expect([...server.profile.savedAtByStoryId.keys()]).toEqual(SAVED_IDS)
+  expect(server.getSavedStoryIds()).toEqual(SAVED_IDS)
 })
 
 test('a new session keeps the recent list', async () => {
@@ -76,7 +76,7 @@ test('uploads at the next launch if the app was killed right after the new sessi
   const app = await launchStore(environment)
 
   expect(app.getSavedIds()).toEqual(SAVED_IDS)
-  expect([...environment.server.profile.savedAtByStoryId.keys()]).toEqual(SAVED_IDS)
+  expect(environment.server.getSavedStoryIds()).toEqual(SAVED_IDS)
 })
 
 test('resumes an upload that a killed app left unfinished', async () => {
@@ -88,7 +88,7 @@ test('resumes an upload that a killed app left unfinished', async () => {
   const secondLaunch = await launchStore(environment)
 
   expect(secondLaunch.getSavedIds()).toEqual(SAVED_IDS)
-  expect([...environment.server.profile.savedAtByStoryId.keys()]).toEqual(SAVED_IDS)
+  expect(environment.server.getSavedStoryIds()).toEqual(SAVED_IDS)
 })
 
 test('retries a request only once after a 401', async () => {
@@ -113,5 +113,5 @@ test.each([
   await advanceTime(1000)
 
   expect(app.getSavedIds()).toEqual(SAVED_IDS)
-  expect([...environment.server.profile.savedAtByStoryId.keys()]).toEqual(SAVED_IDS)
+  expect(environment.server.getSavedStoryIds()).toEqual(SAVED_IDS)
 })
