@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import delete, select, update
 
+from benchmarks.processes import wait_until
 from tests.factories import create_rss_feed, create_source
 from tests.rss_documents import build_item, build_rss
 from yelpaze.ingestion import polling, polling_state
@@ -121,6 +122,21 @@ def test_rss_feeds_are_fetched_concurrently(session_factory, add_rss_feed, http_
     poll_at(session_factory)
 
     assert read_rows(session_factory, RssFeed.last_success_at) == [(NOW,)] * 3
+
+
+def test_slow_download_does_not_delay_other_stories(
+    db_session, session_factory, add_rss_feed, http_server, monkeypatch
+):
+    def wait_for_story():
+        wait_until(lambda: db_session.scalar(select(Article.story_id)))
+
+    monkeypatch.setattr(polling, "BATCH_TIMEOUT_SECONDS", 0.01)
+    add_rss_feed(http_server.add_response("/fast", DOCUMENT))
+    add_rss_feed(http_server.add_response("/slow", build_rss(), on_request=wait_for_story))
+
+    poll_at(session_factory)
+
+    assert db_session.scalars(select(RssFeed.failure_cause)).all() == [None, None]
 
 
 def test_second_worker_skips_a_claimed_rss_feed(session_factory, add_rss_feed, http_server):

@@ -2,7 +2,7 @@
 
 import logging
 import threading
-from concurrent.futures import ThreadPoolExecutor, as_completed
+from concurrent.futures import ThreadPoolExecutor, wait
 from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session, sessionmaker
@@ -26,6 +26,8 @@ logger = logging.getLogger(__name__)
 
 MAX_CONCURRENT_DOWNLOADS = 20
 MAX_FAILURE_DETAIL_LENGTH = 300
+# Finished downloads become stories after this long, even while another download hangs.
+BATCH_TIMEOUT_SECONDS = 10
 
 # Parsing takes several times a document's size in memory, and threads do not speed it up.
 PARSER_LOCK = threading.Lock()
@@ -42,11 +44,13 @@ def poll_rss_feeds(
         claims_by_future = {
             executor.submit(_attempt_download, fetcher, claim, now): claim for claim in claims
         }
-        for future in as_completed(claims_by_future):
-            _store_result(session_factory, claims_by_future.pop(future), future.result(), now)
-
-    with session_factory.begin() as db_session:
-        cluster_pending_articles(db_session, now)
+        while True:
+            for future in wait(claims_by_future, BATCH_TIMEOUT_SECONDS).done:
+                _store_result(session_factory, claims_by_future.pop(future), future.result(), now)
+            with session_factory.begin() as db_session:
+                cluster_pending_articles(db_session, now)
+            if not claims_by_future:
+                return
 
 
 def _attempt_download(fetcher: RssFetcher, claim: Claim, now: datetime) -> Download | Failure:
