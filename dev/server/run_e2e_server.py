@@ -2,22 +2,26 @@
 
 import os
 import signal
-import sys
+from multiprocessing import Process
 
 from dev_database import drop_database, recreate_database
 from dev_server import run_dev_server
 from e2e_routes import blueprint
 
 
+def run_server() -> None:
+    run_dev_server(is_live=False, extra_blueprints=[blueprint])
+
+
 def main() -> None:
-    # The default handler would end the process without running the finally block.
-    signal.signal(signal.SIGTERM, lambda _signal_number, _frame: sys.exit())
     database_url = recreate_database(f"yelpaze_e2e_{os.environ['PORT']}")
     os.environ["DATABASE_URL"] = database_url
-    try:
-        run_dev_server(is_live=False, extra_blueprints=[blueprint])
-    finally:
-        drop_database(database_url)
+    # A child process, so that the worker's threads have ended when the database is dropped.
+    server_process = Process(target=run_server)
+    server_process.start()
+    signal.signal(signal.SIGTERM, lambda _signal_number, _frame: server_process.terminate())
+    server_process.join()
+    drop_database(database_url)
 
 
 if __name__ == "__main__":

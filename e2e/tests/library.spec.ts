@@ -11,9 +11,12 @@ test('check 5: Recent list', async ({ page, server }) => {
     await server.createStory({ headline, ageHours: index + 1 })
   }
   await completeOnboarding(page)
+  const feedList = page.getByTestId('story-list').filter({ visible: true })
   for (const headline of headlines) {
     await openStory(page, headline)
     await navigateBack(page)
+    // In a browser, a list that was hidden takes its offset to be 0 until it scrolls again.
+    await feedList.evaluate((list) => list.scrollBy(0, -1))
   }
 
   await getTab(page, 'Kitaplık').click()

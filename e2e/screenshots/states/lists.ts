@@ -5,7 +5,7 @@ import {
   buildLoadStates,
   disconnectDevice,
   editResponse,
-  expectSkeleton,
+  expectProgressBar,
   expectStoryCards,
   expectText,
   failRequests,
@@ -87,7 +87,7 @@ export const listStates: States = {
     disconnectDevice,
     expectText('Son güncelleme'),
   ],
-  'cards-next-page-loading': [stallRequests(NEXT_PAGE), ...openSlideAfterPage, expectSkeleton],
+  'cards-next-page-loading': [stallRequests(NEXT_PAGE), ...openSlideAfterPage, expectProgressBar],
   'cards-next-page-error': [
     failRequests(NEXT_PAGE),
     ...openSlideAfterPage,

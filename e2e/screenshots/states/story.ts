@@ -7,7 +7,7 @@ import {
   buildLoadStates,
   disconnectDevice,
   editResponse,
-  expectSkeleton,
+  expectProgressBar,
   expectStoryCards,
   expectText,
   failRequests,
@@ -91,6 +91,7 @@ export const storyStates: States = {
   story: openStory,
   ...buildLoadStates('story', STORY, openUnknownStory),
   'story-missing': [openUnknownStory, expectText('Bu haberi bulamadık')],
+  'page-missing': [openPath('/unknown'), expectText('Akışa göz at')],
   'story-tags': [
     ...openStory,
     pressOption('checkbox', 'Ulaşım'),
@@ -117,12 +118,12 @@ export const storyStates: States = {
   ],
 
   reader: [...openStory, pressButton(ARTICLE_LABEL), expectArticlePage],
-  'reader-loading': [stallRequests(STORY), openUnknownArticle, expectSkeleton],
+  'reader-loading': [stallRequests(STORY), openUnknownArticle, expectProgressBar],
   'reader-page-loading': [
     ...openStory,
     stallRequests(/^\/outlets\/(?!illustrations)/),
     pressButton(ARTICLE_LABEL),
-    expectSkeleton,
+    expectProgressBar,
   ],
   'reader-error': [openUnknownArticle, expectText('Bu haber açılamıyor')],
   'reader-offline': [
