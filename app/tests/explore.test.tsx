@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { DeviceEventEmitter, Platform } from 'react-native'
 import { buildTag } from './support/builders'
 import { advanceTime, createEnvironment } from './support/environment'
 import { buildErrorReply } from './support/fakeAdapter'
@@ -108,6 +108,20 @@ describe('tag search', () => {
 
     expect(environment.server.getRequests('GET /tags')[0].params).toEqual({ prefix: 'iz' })
     expect(screen.getByText('İzmir')).toBeOnTheScreen()
+  })
+
+  test('keeps its results above a keyboard that opened before the first character', async () => {
+    await renderApp(await createEnvironment(), '/explore')
+    fireEvent(screen.getByTestId('keyboard-avoiding-container'), 'layout', {
+      persist: jest.fn(),
+      nativeEvent: { layout: { y: 150, height: 600 } },
+    })
+    const eventName = Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' })
+    act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500 } }))
+
+    await fillField('Etiket ara', 'iz')
+
+    expect(screen.getByTestId('keyboard-avoiding-container')).toHaveStyle({ paddingBottom: 250 })
   })
 
   test('leads from an empty result back to the categories', async () => {

@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed'
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
+import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer'
 import { useContentStyle } from './Screen'
 
 interface FormContainerProps {
@@ -9,22 +10,20 @@ interface FormContainerProps {
   footer?: ReactNode
 }
 
-/** Must be a direct child of Screen: the keyboard overlap is measured relative to the parent. */
+/** Must be a direct child of Screen, as KeyboardAvoidingContainer requires. */
 export function FormContainer({ children, footer }: FormContainerProps) {
   const styles = useStyles()
   const contentStyle = useContentStyle()
   return (
-    // Edge-to-edge Android does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingContainer>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
         {children}
       </ScrollView>
       {footer ? <View style={[contentStyle, styles.footer]}>{footer}</View> : null}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   )
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  container: { flex: 1 },
   footer: { flexGrow: 0, gap: spacing.sm, paddingTop: spacing.sm },
 }))

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { ExploreOverview } from '../../components/explore/ExploreOverview'
 import { TagSearch } from '../../components/explore/TagSearch'
-import { FormContainer } from '../../components/FormContainer'
 import { TabHeader } from '../../components/Header'
+import { KeyboardAvoidingContainer } from '../../components/KeyboardAvoidingContainer'
 import { Screen } from '../../components/Screen'
 import { SearchField } from '../../components/SearchField'
 import { Toolbar } from '../../components/Toolbar'
@@ -23,13 +23,9 @@ export default function ExploreScreen() {
           onChangeText={setSearchText}
         />
       </Toolbar>
-      {searchText ? (
-        <FormContainer>
-          <TagSearch text={searchText} onClear={clearSearch} />
-        </FormContainer>
-      ) : (
-        <ExploreOverview />
-      )}
+      <KeyboardAvoidingContainer>
+        {searchText ? <TagSearch text={searchText} onClear={clearSearch} /> : <ExploreOverview />}
+      </KeyboardAvoidingContainer>
     </Screen>
   )
 }
