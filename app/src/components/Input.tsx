@@ -24,6 +24,8 @@ export function Input({ invalid, frameStyle, onFocus, onBlur, ...props }: InputP
       placeholderTextColor={theme.colors.textSecondary}
       cursorColor={theme.colors.primary}
       renderErrorMessage={false}
+      // iOS moves a multiline field above the keyboard only if the field does not scroll itself.
+      scrollEnabled={false}
       containerStyle={styles.container}
       inputContainerStyle={[
         styles.frame,
