@@ -8,6 +8,7 @@ from tests.domain.story_articles import build_story_article
 from yelpaze.domain.headlines import (
     choose_headline,
     choose_image_url,
+    choose_representative,
     choose_summary_article,
     rank_articles,
 )
@@ -165,3 +166,18 @@ def test_image_prefers_https_then_any_url(image_urls, expected_url):
     articles = [build_story_article(PLAIN_TITLE, image_url=url) for url in image_urls]
 
     assert choose_image_url(articles) == expected_url
+
+
+def test_representative_does_not_repeat_the_headline():
+    titles = [PLAIN_TITLE, PLAIN_TITLE, "Sinop'ta feribot yolcuları iskelede kaldı"]
+    articles = [build_story_article(title) for title in titles]
+
+    representative = choose_representative(articles, headline=PLAIN_TITLE)
+
+    assert representative.title == "Sinop'ta feribot yolcuları iskelede kaldı"
+
+
+def test_only_article_of_a_bucket_represents_it_even_if_it_gave_the_headline():
+    article = build_story_article(PLAIN_TITLE)
+
+    assert choose_representative([article], headline=PLAIN_TITLE) == article

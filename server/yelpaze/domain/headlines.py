@@ -66,6 +66,14 @@ def choose_summary_article(articles: Sequence[StoryArticle]) -> StoryArticle | N
     return next(iter(_sort_by_score(scores)), None)
 
 
+def choose_representative(bucket_articles: Sequence[StoryArticle], headline: str) -> StoryArticle:
+    """Return the bucket's most typical article, preferring one that does not repeat `headline`.
+
+    Ranking against the whole story would choose the titles in which the buckets differ least.
+    """
+    return min(rank_articles(bucket_articles), key=lambda article: article.title == headline)
+
+
 def choose_image_url(articles: Sequence[StoryArticle]) -> str | None:
     """Return the most representative image, preferring https because phones block plain http."""
     image_urls = [article.image_url for article in rank_articles(articles) if article.image_url]

@@ -14,8 +14,8 @@ from yelpaze.domain.classification import classify_story
 from yelpaze.domain.headlines import (
     choose_headline,
     choose_image_url,
+    choose_representative,
     choose_summary_article,
-    rank_articles,
 )
 from yelpaze.domain.leaning import Bucket, count_by_bucket, get_bucket
 from yelpaze.domain.ranking import calculate_base_score, calculate_feed_rank, calculate_radar_rank
@@ -56,7 +56,9 @@ def _recompute_batch(
         if articles:
             _update_description(story, articles, source_names)
         _update_counts(story, articles, sources_by_id)
-        story.representative_articles = _choose_representatives(articles, sources_by_id)
+        story.representative_articles = _choose_representatives(
+            articles, story.headline, sources_by_id
+        )
     labels_by_slug = {tag["slug"]: tag["label"] for story in stories for tag in story.tags}
     db_session.flush()
     create_missing_tags(db_session, labels_by_slug)
@@ -120,13 +122,17 @@ def _update_counts(
 
 
 def _choose_representatives(
-    articles: list[StoryArticle], sources_by_id: dict[UUID, Source]
+    articles: list[StoryArticle], headline: str, sources_by_id: dict[UUID, Source]
 ) -> list[dict[str, object]]:
-    """Return the most representative article of each bucket that has one, from left to right."""
-    articles_by_bucket: dict[Bucket | None, StoryArticle] = {}
-    for article in rank_articles(articles):
-        articles_by_bucket.setdefault(get_bucket(sources_by_id[article.source_id].leaning), article)
-    chosen = [articles_by_bucket[bucket] for bucket in Bucket if bucket in articles_by_bucket]
+    """Return one article for each bucket that has any, from left to right."""
+    articles_by_bucket: dict[Bucket | None, list[StoryArticle]] = defaultdict(list)
+    for article in articles:
+        articles_by_bucket[get_bucket(sources_by_id[article.source_id].leaning)].append(article)
+    chosen = [
+        choose_representative(articles_by_bucket[bucket], headline)
+        for bucket in Bucket
+        if bucket in articles_by_bucket
+    ]
     return [_serialize_article(article, sources_by_id[article.source_id]) for article in chosen]
 
 
