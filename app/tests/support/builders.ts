@@ -40,7 +40,7 @@ export function buildArticlePreview(overrides: Partial<ArticlePreview> = {}): Ar
     id,
     url: `https://gazete.example/${id}`,
     title: `Başlık ${id}`,
-    publishedAt: getTimeMinutesAgo(60),
+    publishedAt: getTimeMinutesAgo(90),
     source: buildArticleSource(),
     ...overrides,
   }
