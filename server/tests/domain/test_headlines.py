@@ -56,7 +56,7 @@ def test_headline_has_no_label_or_teaser(template):
         "Son dakika!",
     ],
 )
-def test_headline_keeps_words_that_carry_meaning(title):
+def test_title_that_only_resembles_a_label_or_teaser_is_unchanged(title):
     assert choose_from_titles(title) == title
 
 
@@ -133,7 +133,7 @@ def test_source_cannot_raise_its_rank_by_repeating_a_title():
     "summary", [None, ".", f"{PLAIN_TITLE}.", "Yazının tamamını görmek için buraya tıklayın"]
 )
 def test_uninformative_summary_is_not_chosen(summary):
-    assert choose_summary_article([build_story_article(PLAIN_TITLE, summary)]) is None
+    assert choose_summary_article([build_story_article(PLAIN_TITLE, summary)], PLAIN_TITLE) is None
 
 
 @pytest.mark.parametrize(
@@ -151,7 +151,23 @@ def test_complete_summary_about_the_event_is_chosen(other_summary):
         build_story_article(PLAIN_TITLE, expected_summary),
     ]
 
-    assert choose_summary_article(articles).summary == expected_summary
+    assert choose_summary_article(articles, PLAIN_TITLE).summary == expected_summary
+
+
+@pytest.mark.parametrize(
+    ("headline", "expected_summary"),
+    [
+        ("Yolcular iskelede kaldı", "Yolcular geceyi iskelede geçirdi."),
+        ("Tekneler limana döndü", "Tekneler akşam limana sığındı."),
+    ],
+)
+def test_summary_agrees_with_the_given_headline(headline, expected_summary):
+    articles = [
+        build_story_article(PLAIN_TITLE, "Yolcular geceyi iskelede geçirdi."),
+        build_story_article(PLAIN_TITLE, "Tekneler akşam limana sığındı."),
+    ]
+
+    assert choose_summary_article(articles, headline).summary == expected_summary
 
 
 @pytest.mark.parametrize(

@@ -23,8 +23,9 @@ def test_matcher_finds_inflected_noun(text):
     assert PhraseMatcher(["deprem"]).find_phrases(text) == ["deprem"]
 
 
-def test_matcher_finds_noun_with_softened_final_consonant():
-    assert PhraseMatcher(["sağlık"]).find_phrases("çocuk sağlığında") == ["sağlık"]
+@pytest.mark.parametrize(("phrase", "text"), [("sağlık", "çocuk sağlığında"), ("gök", "göğü")])
+def test_matcher_finds_noun_with_softened_final_consonant(phrase, text):
+    assert PhraseMatcher([phrase]).find_phrases(text) == [phrase]
 
 
 @pytest.mark.parametrize(

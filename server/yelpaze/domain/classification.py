@@ -3,14 +3,13 @@
 import re
 from collections import Counter
 from collections.abc import Sequence
-from functools import lru_cache
 from urllib.parse import unquote, urlsplit
 
 from yelpaze.domain.articles import StoryArticle
 from yelpaze.domain.categories import Category
 from yelpaze.domain.known_names import AMBIGUOUS_SPELLINGS, FOREIGN_PLACES, PROVINCES
 from yelpaze.domain.turkish import create_slug
-from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, PhraseMatcher, load_vocabulary
+from yelpaze.domain.vocabulary import PhraseMatcher, load_vocabulary
 
 SECTION_WEIGHT = 12
 # A world section also holds foreign science, technology and culture.
@@ -76,7 +75,6 @@ def _list_section_evidence(article: StoryArticle) -> list[tuple[Category, int]]:
     return evidence
 
 
-@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _find_section_categories(directory: str) -> frozenset[Category]:
     words = create_slug(unquote(directory)).split("-")
     return frozenset(CATEGORY_BY_SECTION[word] for word in words if word in CATEGORY_BY_SECTION)

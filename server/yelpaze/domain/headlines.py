@@ -4,7 +4,6 @@ import math
 import re
 from collections import Counter, defaultdict
 from collections.abc import Sequence
-from functools import lru_cache
 from itertools import chain
 from uuid import UUID
 
@@ -16,9 +15,8 @@ from yelpaze.domain.titles import (
     remove_emphasis,
     restore_sentence_case,
 )
-from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, PhraseMatcher, list_stems, split_words
+from yelpaze.domain.vocabulary import PhraseMatcher, extract_word_prefixes, list_stems, split_words
 
-TERM_LENGTH = 5
 STYLE_FAULT_FACTOR = 0.7
 MIN_SUMMARY_NEW_TERM_COUNT = 3
 SUFFIXED_NAME_PATTERN = re.compile(r"[A-ZÇĞİÖŞÜ]\w+(?=['’]\w)")
@@ -29,41 +27,38 @@ BOILERPLATE_MATCHER = PhraseMatcher(HEADLINE_WORDS["boilerplate"])
 
 def rank_articles(articles: Sequence[StoryArticle]) -> list[StoryArticle]:
     """Order `articles` by how close each title is to the other sources' text, closest first."""
-    centralities = _calculate_centralities(articles, [article.title for article in articles])
+    centralities = _calculate_centralities(articles, [article.title_terms for article in articles])
     return _sort_by_score(dict(zip(articles, centralities, strict=True)))
 
 
 def choose_headline(articles: Sequence[StoryArticle]) -> str:
     """Return the plainest title that is closest to the others. `articles` must not be empty."""
     titles = [clean_title(article.title) for article in articles]
-    centralities = _calculate_centralities(articles, titles)
+    centralities = _calculate_centralities(articles, list(map(extract_word_prefixes, titles)))
     story_text = "\n".join(titles + [article.summary or "" for article in articles])
     suffixed_names = set(split_words(" ".join(SUFFIXED_NAME_PATTERN.findall(story_text))))
     scores = {}
     for article, title, centrality in zip(articles, titles, centralities, strict=True):
         fault_count = count_style_faults(title) + _lacks_apostrophe(title, suffixed_names)
         scores[article] = centrality * STYLE_FAULT_FACTOR**fault_count
-    headline = clean_title(_sort_by_score(scores)[0].title)
+    headline = titles[articles.index(_sort_by_score(scores)[0])]
     return remove_emphasis(restore_sentence_case(headline, story_text))
 
 
-def choose_summary_article(articles: Sequence[StoryArticle]) -> StoryArticle | None:
-    """Return the article whose summary is plain, central and agrees with the headline.
+def choose_summary_article(articles: Sequence[StoryArticle], headline: str) -> StoryArticle | None:
+    """Return the article whose summary is plain, central and agrees with `headline`.
 
     Return None if every summary is missing, boilerplate or a repeat of its title.
     """
-    summaries = [article.summary or "" for article in articles]
-    centralities = _calculate_centralities(articles, summaries)
-    scores = {
-        article: centrality * STYLE_FAULT_FACTOR ** _count_summary_faults(summary)
-        for article, summary, centrality in zip(articles, summaries, centralities, strict=True)
-        if _is_informative(summary, article.title)
-    }
-    if len(scores) > 1:
-        headline_terms = _extract_terms(choose_headline(articles))
-        for article in scores:
-            scores[article] *= 1 + len(headline_terms & _extract_terms(article.summary or ""))
-    return next(iter(_sort_by_score(scores)), None)
+    headline_terms = extract_word_prefixes(headline)
+    summary_terms = [article.summary_terms for article in articles]
+    centralities = _calculate_centralities(articles, summary_terms)
+    scores = {}
+    for article, centrality in zip(articles, centralities, strict=True):
+        fault_count = _count_summary_faults(article.summary or "")
+        headline_term_count = len(headline_terms & article.summary_terms)
+        scores[article] = centrality * STYLE_FAULT_FACTOR**fault_count * (1 + headline_term_count)
+    return next(filter(_has_informative_summary, _sort_by_score(scores)), None)
 
 
 def choose_representative(bucket_articles: Sequence[StoryArticle], headline: str) -> StoryArticle:
@@ -80,32 +75,27 @@ def choose_image_url(articles: Sequence[StoryArticle]) -> str | None:
     return max(image_urls, key=lambda url: url.lower().startswith("https://"), default=None)
 
 
-def _calculate_centralities(articles: Sequence[StoryArticle], texts: list[str]) -> list[float]:
-    """Score each article's entry in `texts` by how many other sources use its terms."""
+def _calculate_centralities(
+    articles: Sequence[StoryArticle], term_sets: list[frozenset[str]]
+) -> list[float]:
+    """Score each article's entry in `term_sets` by how many other sources use its terms."""
     if len(articles) == 1:
         return [1.0]
     title_terms: defaultdict[UUID, set[str]] = defaultdict(set)
     all_terms: defaultdict[UUID, set[str]] = defaultdict(set)
     for article in articles:
-        terms = _extract_terms(article.title)
-        title_terms[article.source_id].update(terms)
-        all_terms[article.source_id].update(terms, _extract_terms(article.summary or ""))
+        title_terms[article.source_id].update(article.title_terms)
+        all_terms[article.source_id].update(article.title_terms, article.summary_terms)
     # A source counts once for a term, and once more if the term is in one of its titles.
     term_counts = Counter(chain(*title_terms.values(), *all_terms.values()))
 
     centralities = []
-    for article, text in zip(articles, texts, strict=True):
-        terms = _extract_terms(text)
+    for article, terms in zip(articles, term_sets, strict=True):
         own_count = len(terms & title_terms[article.source_id])
         own_count += len(terms & all_terms[article.source_id])
         shared_count = sum([term_counts[term] for term in terms]) - own_count
         centralities.append((1 + shared_count) / math.sqrt(1 + len(terms)))
     return centralities
-
-
-@lru_cache(maxsize=TEXT_CACHE_SIZE)
-def _extract_terms(text: str) -> frozenset[str]:
-    return frozenset([word[:TERM_LENGTH] for word in split_words(text)])
 
 
 def _sort_by_score(scores: dict[StoryArticle, float]) -> list[StoryArticle]:
@@ -117,10 +107,9 @@ def _lacks_apostrophe(title: str, suffixed_names: set[str]) -> bool:
     return any(not suffixed_names.isdisjoint(list_stems(word)[1:]) for word in split_words(title))
 
 
-@lru_cache(maxsize=TEXT_CACHE_SIZE)
-def _is_informative(summary: str, title: str) -> bool:
-    new_terms = _extract_terms(summary) - _extract_terms(title)
-    is_boilerplate = bool(BOILERPLATE_MATCHER.find_phrases(summary))
+def _has_informative_summary(article: StoryArticle) -> bool:
+    new_terms = article.summary_terms - article.title_terms
+    is_boilerplate = bool(BOILERPLATE_MATCHER.find_phrases(article.summary or ""))
     return len(new_terms) >= MIN_SUMMARY_NEW_TERM_COUNT and not is_boilerplate
 
 

@@ -4,9 +4,8 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import Enum, auto
-from functools import lru_cache
 
-from yelpaze.domain.vocabulary import WORD_CACHE_SIZE, list_stems, load_vocabulary, split_words
+from yelpaze.domain.vocabulary import list_stems, load_vocabulary, split_words
 
 NAME_WORDS = {key: frozenset(words) for key, words in load_vocabulary("name_words").items()}
 # A capitalised word after the apostrophe continues the name, as in O'Neill.
@@ -35,11 +34,11 @@ def split_sequence(sequence: str) -> Iterator[Segment]:
     tokens = sequence.split()
     words: list[str] = []
     follows_title = False
-    for position, token in enumerate(tokens, start=1):
+    for index, token in enumerate(tokens):
         word, role = _parse_token(token)
         if not words and word == "ve":
             continue
-        ends_name = word != token or position == len(tokens)
+        ends_name = word != token or index == len(tokens) - 1
         if not words and not ends_name and role is WordRole.GENERIC_HEAD_NOUN:
             # As a first word it is no head noun: "Merkezi Kayıt Kuruluşu".
             role = WordRole.NAME
@@ -52,7 +51,6 @@ def split_sequence(sequence: str) -> Iterator[Segment]:
             follows_title = role is WordRole.TITLE
 
 
-@lru_cache(maxsize=WORD_CACHE_SIZE)
 def _parse_token(token: str) -> tuple[str, WordRole]:
     """Return `token` without its suffix, and its role."""
     word = APOSTROPHE_SUFFIX_PATTERN.sub("", token)

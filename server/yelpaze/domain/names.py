@@ -3,7 +3,6 @@
 import re
 from collections.abc import Iterator
 from enum import IntEnum, auto
-from functools import lru_cache
 from typing import NamedTuple
 
 from yelpaze.domain.known_names import (
@@ -14,7 +13,6 @@ from yelpaze.domain.known_names import (
     is_known_name_fragment,
 )
 from yelpaze.domain.name_segments import NAME_WORDS, Segment, WordRole, split_sequence
-from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, WORD_CACHE_SIZE
 
 MAX_NAME_WORD_COUNT = 5
 MIN_NAME_LENGTH = 3
@@ -53,7 +51,6 @@ class Name(NamedTuple):
     kind: NameKind
 
 
-@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def find_names(text: str) -> frozenset[Name]:
     """Return the names in `text`, without titles or suffixes."""
     matches = list(SEQUENCE_PATTERN.finditer(text))
@@ -79,7 +76,6 @@ def _has_entity_context(match: re.Match[str]) -> bool:
     )
 
 
-@lru_cache(maxsize=WORD_CACHE_SIZE)
 def _parse_sequence(sequence: str, has_entity_context: bool) -> tuple[Name, ...]:
     return tuple(
         name

@@ -3,7 +3,6 @@
 from collections import Counter, defaultdict
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass, field
-from functools import lru_cache
 from uuid import UUID
 
 from yelpaze.domain.articles import StoryArticle
@@ -11,7 +10,7 @@ from yelpaze.domain.name_segments import NAME_WORDS
 from yelpaze.domain.name_variants import map_name_variants
 from yelpaze.domain.names import Name, NameKind, find_names
 from yelpaze.domain.turkish import create_slug, lowercase_text
-from yelpaze.domain.vocabulary import WORD_CACHE_SIZE, PhraseMatcher, load_vocabulary, split_words
+from yelpaze.domain.vocabulary import PhraseMatcher, load_vocabulary, split_words
 
 MAX_TAG_COUNT = 6
 MAX_SLUG_LENGTH = 80
@@ -23,8 +22,7 @@ TOPIC_BY_PHRASE = {
     phrase: label for label, phrases in load_vocabulary("topics").items() for phrase in phrases
 }
 TOPIC_MATCHER = PhraseMatcher(TOPIC_BY_PHRASE)
-
-_create_cached_slug = lru_cache(maxsize=WORD_CACHE_SIZE)(create_slug)
+EXCLUDED_SLUGS = frozenset(map(create_slug, NAME_WORDS["excluded_names"]))
 
 
 @dataclass(frozen=True, slots=True)
@@ -42,12 +40,12 @@ class _Candidate:
 
 
 def extract_tags(articles: Sequence[StoryArticle], source_names: Collection[str]) -> list[TagName]:
-    """Return at most MAX_TAG_COUNT tags, most telling first, none of them in `source_names`."""
+    """Return at most MAX_TAG_COUNT tags, highest score first, none of them in `source_names`."""
     source_count = len({article.source_id for article in articles})
     if source_count < MIN_SOURCE_COUNT:
         return []
 
-    excluded_slugs = _create_excluded_slugs(frozenset(source_names))
+    excluded_slugs = EXCLUDED_SLUGS.union(map(create_slug, source_names))
     scores = {}
     for slug, candidate in _collect_candidates(articles).items():
         is_allowed = slug not in excluded_slugs and len(slug) <= MAX_SLUG_LENGTH
@@ -73,31 +71,14 @@ def _choose_spelling(labels: list[str]) -> str:
     return max(label_counts, key=lambda label: (label_counts[label], label))
 
 
-@lru_cache(maxsize=1)
-def _create_excluded_slugs(source_names: frozenset[str]) -> frozenset[str]:
-    return frozenset(map(_create_cached_slug, source_names | NAME_WORDS["excluded_names"]))
-
-
 def _collect_candidates(articles: Sequence[StoryArticle]) -> dict[str, _Candidate]:
     """Group the topics and names that `articles` mention by slug."""
-    names_by_source: defaultdict[UUID, set[Name]] = defaultdict(set)
-    for article in articles:
-        names_by_source[article.source_id].update(
-            find_names(article.title), find_names(article.summary or "")
-        )
-    full_names = map_name_variants(names_by_source)
-    surnames = {
-        split_words(name.label)[-1]
-        for names in names_by_source.values()
-        for name in names
-        if name.kind is NameKind.PERSON
-    }
-
+    mentions_by_text = _find_mentions(articles)
     candidates: defaultdict[str, _Candidate] = defaultdict(_Candidate)
     for article in articles:
         for text, is_title in ((article.title, True), (article.summary or "", False)):
-            for mention in _find_mentions(text, full_names, surnames):
-                candidate = candidates[_create_cached_slug(mention.label)]
+            for mention in mentions_by_text[text]:
+                candidate = candidates[create_slug(mention.label)]
                 candidate.labels.append(mention.label)
                 candidate.source_ids.add(article.source_id)
                 candidate.is_person_or_entity |= mention.kind in (NameKind.PERSON, NameKind.ENTITY)
@@ -106,12 +87,37 @@ def _collect_candidates(articles: Sequence[StoryArticle]) -> dict[str, _Candidat
     return candidates
 
 
-def _find_mentions(text: str, full_names: dict[str, str], surnames: set[str]) -> Iterator[Name]:
-    """Yield the topics and names in `text`. A surname is yielded only as its full name."""
+def _find_mentions(articles: Sequence[StoryArticle]) -> dict[str, list[Name]]:
+    """Map each distinct title and summary of `articles` to its topics and names."""
+    texts = {text for article in articles for text in (article.title, article.summary or "")}
+    names_by_text = {text: find_names(text) for text in texts}
+    names_by_source: defaultdict[UUID, set[Name]] = defaultdict(set)
+    for article in articles:
+        names_by_source[article.source_id].update(
+            names_by_text[article.title], names_by_text[article.summary or ""]
+        )
+    full_names = map_name_variants(names_by_source)
+    surnames = {
+        split_words(name.label)[-1]
+        for names in names_by_text.values()
+        for name in names
+        if name.kind is NameKind.PERSON
+    }
+    return {
+        text: [*_find_topics(text, surnames), *_resolve_names(names, full_names)]
+        for text, names in names_by_text.items()
+    }
+
+
+def _find_topics(text: str, surnames: set[str]) -> Iterator[Name]:
     for phrase in TOPIC_MATCHER.find_phrases(text):
         if phrase not in surnames:
             yield Name(TOPIC_BY_PHRASE[phrase], NameKind.UNCLASSIFIED)
-    for name in find_names(text):
+
+
+def _resolve_names(names: frozenset[Name], full_names: dict[str, str]) -> Iterator[Name]:
+    """Yield those of `names` that can be a tag. A surname is yielded only as its full name."""
+    for name in names:
         label = full_names.get(name.label, name.label)
         is_unresolved_word = name.kind is NameKind.SINGLE_WORD and label == name.label
         is_capitalized_topic = " " in label and lowercase_text(label) in TOPIC_BY_PHRASE

@@ -1,12 +1,11 @@
 """Removes labels, teasers and capitals from a title, and scores what is not plain in it."""
 
 import re
-from functools import lru_cache
 
 from yelpaze.domain.known_names import KNOWN_NAME_MATCHER
 from yelpaze.domain.names import NameKind, find_names, is_title_case
 from yelpaze.domain.turkish import lowercase_text, uppercase_text
-from yelpaze.domain.vocabulary import TEXT_CACHE_SIZE, PhraseMatcher, load_vocabulary
+from yelpaze.domain.vocabulary import PhraseMatcher, load_vocabulary
 
 MIN_HEADLINE_WORD_COUNT = 5
 MAX_TEASER_WORD_COUNT = 4
@@ -39,7 +38,6 @@ SENTENCE_START_PATTERN = re.compile(r"(?:^|[.:!?] )\w+\b(?!['’]| [A-ZÇĞİÖ�
 LETTERS_PATTERN = re.compile(r"[^\W\d]+")
 
 
-@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def clean_title(title: str) -> str:
     """Return `title` without labels and teaser clauses, or unchanged if nothing would remain."""
     text = LABEL_PATTERN.sub("", " ".join(title.split()))
@@ -56,7 +54,6 @@ def clean_title(title: str) -> str:
     return text.rstrip(TRAILING_PUNCTUATION).lstrip() or title
 
 
-@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def count_style_faults(title: str) -> int:
     """Count what keeps `title` from being a plain statement. A question counts twice."""
     return len(SENSATIONAL_MATCHER.find_phrases(title)) + sum(

@@ -3,14 +3,12 @@
 import re
 import tomllib
 from collections.abc import Iterable
-from functools import lru_cache
 from importlib.resources import files
 
 from yelpaze.domain.turkish import lowercase_text
 
-WORD_CACHE_SIZE = 50_000
-TEXT_CACHE_SIZE = 4_096
 MIN_STEM_LENGTH = 3
+WORD_PREFIX_LENGTH = 5
 # Captures a word without the suffix that follows its apostrophe.
 WORD_PATTERN = re.compile(r"(\w+)(?:['’]\w+)?")
 NOUN_SUFFIX_PATTERN = re.compile(
@@ -36,7 +34,6 @@ def load_vocabulary(name: str) -> dict[str, list[str]]:
     }
 
 
-@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def split_words(text: str) -> Words:
     """Return the lowercase words of `text`, without circumflexes or apostrophe suffixes.
 
@@ -46,7 +43,11 @@ def split_words(text: str) -> Words:
     return tuple(WORD_PATTERN.findall(plain_text))
 
 
-@lru_cache(maxsize=WORD_CACHE_SIZE)
+def extract_word_prefixes(text: str) -> frozenset[str]:
+    """Return the first letters of each word, which most inflections of that word share."""
+    return frozenset([word[:WORD_PREFIX_LENGTH] for word in split_words(text)])
+
+
 def list_stems(word: str) -> Words:
     """Return `word` and each noun that it may be an inflection of, longest first."""
     stems = [word]
@@ -63,7 +64,9 @@ class PhraseMatcher:
 
     def __init__(self, phrases: Iterable[str]) -> None:
         self._phrase_by_words = {split_words(phrase): phrase for phrase in phrases}
-        self._first_words = {words[0] for words in self._phrase_by_words}
+        # Inflection keeps a word's first letters, except for a final k that becomes ğ.
+        starts = {words[0][:MIN_STEM_LENGTH] for words in self._phrase_by_words}
+        self._phrase_starts = starts | {re.sub("k$", "ğ", start) for start in starts}
         self._prefixes = {
             words[:length] for words in self._phrase_by_words for length in range(1, len(words))
         }
@@ -73,8 +76,9 @@ class PhraseMatcher:
         words = split_words(text)
         phrases = []
         next_index = 0
-        for index, stems in enumerate(map(list_stems, words)):
-            if self._first_words.isdisjoint(stems) or index < next_index:
+        for index, word in enumerate(words):
+            # Stemming is slow, and most words cannot start a phrase.
+            if word[:MIN_STEM_LENGTH] not in self._phrase_starts or index < next_index:
                 continue
             if match := self._match_prefix(words[index:]):
                 phrases.append(self._phrase_by_words[match])

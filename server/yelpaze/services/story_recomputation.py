@@ -93,7 +93,7 @@ def _update_description(
     if not story.is_category_locked:
         story.category = classify_story(articles)
     story.headline_slug = create_slug(story.headline)
-    summary_article = choose_summary_article(articles)
+    summary_article = choose_summary_article(articles, story.headline)
     story.summary = summary_article.summary if summary_article else None
     story.summary_source_name = summary_article.source_name if summary_article else None
     story.image_url = choose_image_url(articles)
