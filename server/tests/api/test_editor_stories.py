@@ -114,10 +114,8 @@ def test_action_on_archived_story_is_refused(db_session, editor_client, action):
 
 
 def test_merge_sums_articles_and_saved_story_opens_target(db_session, editor_client, reader_client):
-    target, story = (
-        create_story(db_session, leanings=[0] * 2),
-        create_story(db_session, leanings=[0] * 3),
-    )
+    target = create_story(db_session, leanings=[0] * 2)
+    story = create_story(db_session, leanings=[0] * 3)
     save_story(reader_client, story)
 
     merge_story(editor_client, story, target)
@@ -141,6 +139,15 @@ def test_merge_keeps_headline_of_smaller_target(db_session, editor_client):
     target = create_story(db_session, title="Onarım bitti", leanings=[0])
 
     assert merge_story(editor_client, story, target).json["headline"] == "Onarım bitti"
+
+
+def test_representative_does_not_repeat_headline_that_merge_kept(db_session, editor_client):
+    story = create_story(db_session, title="Tarihi köprü trafiğe açıldı", leanings=[-1, 0, 0, 0])
+    target = create_story(db_session, title="Onarım bitti", leanings=[-1, -1])
+
+    left_article, _ = merge_story(editor_client, story, target).json["representativeArticles"]
+
+    assert left_article["title"] == "Tarihi köprü trafiğe açıldı"
 
 
 def test_merge_counts_shared_source_once(db_session, editor_client):

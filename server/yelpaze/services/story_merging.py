@@ -29,7 +29,9 @@ def merge_stories(db_session: Session, story_id: UUID, target_story_id: UUID) ->
         execution_options={"synchronize_session": "fetch"},
     )
     target.important = target.important or story.important
-    headline, headline_slug = target.headline, target.headline_slug
+    # The summary and the representatives are chosen against the headline, so it must not change.
+    was_headline_locked = target.is_headline_locked
+    target.is_headline_locked = True
     recompute_stories(db_session, [story.id, target.id])
-    target.headline, target.headline_slug = headline, headline_slug
+    target.is_headline_locked = was_headline_locked
     return target
