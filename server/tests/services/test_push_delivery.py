@@ -114,6 +114,22 @@ def test_cap_is_3_in_rolling_24_hours(
     assert gateway.send.call_count == expected_count
 
 
+def test_delayed_push_counts_towards_cap_from_its_send_time(
+    db_session, session_factory, gateway, push_gateway
+):
+    create_subscriber(db_session, "ios:a")
+    gateway.send.side_effect = PushError()
+    for _ in range(3):
+        queue_notification(db_session)
+    run_delivery_jobs(session_factory, gateway, NOW)
+    run_delivery_jobs(session_factory, push_gateway, NOW + timedelta(hours=5))
+
+    queue_notification(db_session, NOW + timedelta(hours=25))
+    run_delivery_jobs(session_factory, push_gateway, NOW + timedelta(hours=25))
+
+    assert len(push_gateway.pushes) == 3
+
+
 def test_cap_follows_device_to_new_profile(db_session, gateway, send_notification):
     profile = create_subscriber(db_session, "ios:a")
     for _ in range(3):

@@ -21,7 +21,7 @@ class Notification(Base):
 
 
 class PushDelivery(Base):
-    """Counts towards its device's daily cap from its reservation; a dropped push is deleted."""
+    """A reservation of one push of the daily cap. Sending renews it, and dropping deletes it."""
 
     __tablename__ = "push_deliveries"
     __table_args__ = (Index(None, "device_id", "reserved_at"),)

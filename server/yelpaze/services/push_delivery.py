@@ -97,7 +97,7 @@ def _send_pending_pushes(
             devices = find_reachable_devices(db_session, is_in_batch, get_now())
         results = _send_batch(gateway, notification, devices, get_now)
         with session_factory.begin() as db_session:
-            _record_results(db_session, notification.id, batch, results)
+            _record_results(db_session, notification.id, batch, results, get_now())
 
 
 def _send_batch(
@@ -130,6 +130,7 @@ def _record_results(
     notification_id: UUID,
     device_ids: Sequence[str],
     results: dict[str, PushError | None],
+    now: datetime,
 ) -> None:
     """Leave pending only the failures that a retry can fix."""
     errors = {device_id: error for device_id, error in results.items() if error is not None}
@@ -146,7 +147,8 @@ def _record_results(
     db_session.execute(
         update(PushDelivery)
         .where(is_of_notification, PushDelivery.device_id.in_(sent_ids))
-        .values(is_sent=True)
+        # The cap counts a delayed push for 24 hours from its send time.
+        .values(is_sent=True, reserved_at=now)
     )
     db_session.execute(
         delete(PushDelivery).where(
