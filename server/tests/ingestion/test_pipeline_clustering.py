@@ -89,6 +89,17 @@ def test_archived_story_takes_no_article(db_session):
     assert list_article_counts(db_session) == [1, 2]
 
 
+def test_article_does_not_join_story_through_deactivated_source(db_session):
+    story = create_aged_story(db_session, "Kitap fuarı kapılarını açtı")
+    source = create_source(db_session, active=False)
+    create_article(db_session, source, story_id=story.id, title=STORM_TITLE, published_at=NOW)
+    article = create_pending_article(db_session, STORM_TITLE)
+
+    run_clustering(db_session)
+
+    assert article.story_id != story.id
+
+
 def test_curated_story_takes_new_article(db_session):
     story = create_aged_story(db_session, STORM_TITLE, is_curated=True)
     article = create_pending_article(db_session, STORM_TITLE)
@@ -107,6 +118,16 @@ def test_stories_that_grow_alike_merge_into_older(db_session):
 
     assert newer_story.merged_into == older_story.id
     assert older_story.article_count == 5
+
+
+def test_automatic_merge_does_not_lock_headline(db_session):
+    older_story = create_aged_story(db_session, STORM_TITLE, age_hours=2)
+    create_aged_story(db_session, BOAT_TITLE, age_hours=1)
+    create_pending_article(db_session, COMBINED_TITLE)
+
+    run_clustering(db_session)
+
+    assert (older_story.article_count, older_story.headline) == (5, COMBINED_TITLE)
 
 
 @pytest.mark.parametrize("is_older_curated", [True, False])

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from yelpaze.domain.clusterer import CLUSTERING_WINDOW
 from yelpaze.domain.clusters import Cluster, ClusterArticle
-from yelpaze.models import Article, Story, StoryStatus
+from yelpaze.models import Article, Source, Story, StoryStatus
 
 # The columns are in the order of ClusterArticle's fields. The row order makes runs repeatable.
 SELECT_CLUSTER_ARTICLES = select(
@@ -43,7 +43,8 @@ def load_clusters(db_session: Session, story_condition: ColumnElement[bool]) -> 
     statement = (
         SELECT_CLUSTER_ARTICLES.add_columns(Story.id, Story.is_curated)
         .join_from(Article, Story)
-        .where(story_condition)
+        .join(Article.source)
+        .where(story_condition, Source.active)
     )
     articles_by_story: dict[tuple[UUID, bool], list[ClusterArticle]] = defaultdict(list)
     for *article_columns, story_id, is_curated in db_session.execute(statement):
