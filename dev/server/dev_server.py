@@ -15,7 +15,7 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 from werkzeug.serving import make_server
 
-from dev_database import DEFAULT_SERVER_URL, prepare_database
+from dev_database import build_database_url, prepare_database
 from dev_editor import EditorLogin, load_editor_login, store_editor
 from dev_network import ListenAddress, open_listener
 from fake_push_gateway import FakePushGateway, create_pushes_blueprint
@@ -39,7 +39,7 @@ logger = logging.getLogger(__name__)
 
 def run_dev_server(*, is_live: bool, extra_blueprints: Sequence[Blueprint] = ()) -> None:
     _configure_logging()
-    settings = _load_dev_settings("yelpaze_live" if is_live else "yelpaze_dev")
+    settings = load_dev_settings(is_live=is_live)
     # The port comes first, so that a second start changes nothing under the running server.
     listener = open_listener()
     address = ListenAddress(*listener.getsockname())
@@ -62,16 +62,20 @@ def run_dev_server(*, is_live: bool, extra_blueprints: Sequence[Blueprint] = ())
     server.serve_forever()
 
 
+def load_dev_settings(*, is_live: bool) -> Settings:
+    if is_live:
+        # In DATABASE_URL's own database, the real outlets would mix with the sample ones.
+        os.environ["DATABASE_URL"] = build_database_url("yelpaze_live")
+    elif not os.environ.get("DATABASE_URL"):
+        os.environ["DATABASE_URL"] = build_database_url("yelpaze_dev")
+    os.environ.setdefault("SIGNING_KEY", DEV_SIGNING_KEY)
+    return load_settings()
+
+
 def _configure_logging() -> None:
     logging.basicConfig(level=logging.WARNING, format="%(levelname)s %(name)s: %(message)s")
     # Werkzeug logs every request unless its logger has a level of its own.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
-
-
-def _load_dev_settings(default_database_name: str) -> Settings:
-    os.environ.setdefault("DATABASE_URL", f"{DEFAULT_SERVER_URL}/{default_database_name}")
-    os.environ.setdefault("SIGNING_KEY", DEV_SIGNING_KEY)
-    return load_settings()
 
 
 def _store_initial_data(

@@ -8,7 +8,7 @@ import sys
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument(
-        "--live", action="store_true", help="poll the real outlets (default database: yelpaze_live)"
+        "--live", action="store_true", help="poll the real outlets, in the database yelpaze_live"
     )
     arguments = parser.parse_args()
     # KeyboardInterrupt would wait for running jobs. PostgreSQL rolls back what they leave undone.
