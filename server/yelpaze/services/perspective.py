@@ -19,6 +19,7 @@ from yelpaze.domain.leaning import (
 )
 from yelpaze.models import Article, Source, Story, ViewEvent
 from yelpaze.services.stories import NEWEST_FIRST, SELECT_ARTICLE_ROWS, load_rows
+from yelpaze.services.views import IS_OWN_VIEW
 
 ANALYSIS_PERIOD = timedelta(days=30)
 MIN_OPEN_COUNT = 10
@@ -26,7 +27,6 @@ MAX_SUGGESTION_COUNT = 3
 # Suggestions come from the stories of this many latest view events.
 SUGGESTION_VIEW_COUNT = 30
 
-IS_OWN_VIEW = ViewEvent.profile_id == bindparam("profile_id")
 IS_IN_PERIOD = ViewEvent.viewed_at >= bindparam("period_start")
 IS_ARTICLE_VIEW = ViewEvent.article_id.is_not(None)
 

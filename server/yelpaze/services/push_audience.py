@@ -37,7 +37,7 @@ def count_audience(db_session: Session, now: datetime) -> int:
 def find_reachable_devices(
     db_session: Session, condition: ColumnElement[bool], now: datetime
 ) -> dict[str, QuietHours]:
-    """Map the subscribed devices that meet `condition` and are outside quiet hours to those."""
+    """Return quiet hours by device id, for the subscribers in `condition` who are outside them."""
     rows = db_session.execute(
         select(Profile.push_device_id, *QUIET_HOURS_COLUMNS).where(IS_SUBSCRIBED, condition)
     )

@@ -20,9 +20,8 @@ from yelpaze.services.stories import (
 
 RECENT_STORY_COUNT = 50
 
-IS_OWN_STORY_VIEW = (ViewEvent.profile_id == bindparam("profile_id")) & ViewEvent.article_id.is_(
-    None
-)
+IS_OWN_VIEW = ViewEvent.profile_id == bindparam("profile_id")
+IS_OWN_STORY_VIEW = IS_OWN_VIEW & ViewEvent.article_id.is_(None)
 LAST_VIEWED_AT = func.max(ViewEvent.viewed_at).label("viewed_at")
 RECENT_VIEWS = (
     select(Story.resolved_id, LAST_VIEWED_AT)
