@@ -10,6 +10,10 @@ SHUTDOWN_POLL_SECONDS = 0.01
 SLOW_WRITE_INTERVAL_SECONDS = 0.02
 
 
+def is_loopback_address(address):
+    return address.is_loopback
+
+
 @dataclass(frozen=True)
 class RecordedRequest:
     path: str

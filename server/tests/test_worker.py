@@ -9,7 +9,7 @@ from tests.factories import (
     create_subscriber,
     get_past_time,
 )
-from tests.local_http_server import LocalHttpServer
+from tests.local_http_server import LocalHttpServer, is_loopback_address
 from tests.queries import list_job_names
 from yelpaze.ingestion.rss_fetcher import RssFetcher
 from yelpaze.models import Story
@@ -21,7 +21,7 @@ from yelpaze.worker import WorkerContext, job_queue
 @pytest.fixture
 def run_queued_jobs(database_url, session_factory):
     """Return a function that runs the real job queue until no job is due."""
-    rss_fetcher = RssFetcher(is_address_allowed=lambda address: address.is_loopback)
+    rss_fetcher = RssFetcher(is_address_allowed=is_loopback_address)
 
     def run_jobs(push_gateway=None):
         context = WorkerContext(session_factory, rss_fetcher, push_gateway)

@@ -8,7 +8,7 @@ from werkzeug.serving import make_server
 
 from sample_outlets.site import SampleSite, create_outlets_blueprint
 from sample_outlets.storage import prepare_samples
-from tests.local_http_server import SHUTDOWN_POLL_SECONDS
+from tests.local_http_server import SHUTDOWN_POLL_SECONDS, is_loopback_address
 from yelpaze.ingestion.polling import poll_rss_feeds
 from yelpaze.ingestion.rss_fetcher import RssFetcher
 
@@ -16,7 +16,7 @@ from yelpaze.ingestion.rss_fetcher import RssFetcher
 @pytest.fixture
 def start_samples(session_factory):
     """Return a function that serves the samples on a new port, stores them and polls once."""
-    rss_fetcher = RssFetcher(is_address_allowed=lambda address: address.is_loopback)
+    rss_fetcher = RssFetcher(is_address_allowed=is_loopback_address)
 
     def start_samples(base_url="http://laptop.example:8000", started_at=None):
         app = Flask(__name__)

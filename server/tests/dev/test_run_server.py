@@ -97,12 +97,10 @@ def test_port_in_use_is_named():
     assert output == f"Port {port} is in use. Stop the process that uses it, or set PORT.\n"
 
 
-def test_unreachable_postgresql_is_named_with_its_variable():
-    # A bound socket that does not listen refuses connections.
-    with socket.socket() as closed_socket:
-        closed_socket.bind(("127.0.0.1", 0))
-        address = f"127.0.0.1:{closed_socket.getsockname()[1]}"
-        exit_code, output = run_process(DATABASE_URL=f"postgresql://{address}/yelpaze_dev")
+def test_unreachable_postgresql_is_named_with_its_variable(closed_port):
+    address = f"127.0.0.1:{closed_port}"
+
+    exit_code, output = run_process(DATABASE_URL=f"postgresql://{address}/yelpaze_dev")
 
     assert exit_code == 1
     assert re.fullmatch(f"Cannot connect to PostgreSQL at {address} .*DATABASE_URL.*\n", output)

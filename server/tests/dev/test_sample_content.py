@@ -43,7 +43,7 @@ def test_each_story_has_the_category_of_its_event(start_samples, db_session):
     assert categories == expected_categories
 
 
-def test_ferry_fare_story_leads_the_radar(start_samples, reader_client):
+def test_ferry_fare_story_is_first_on_the_radar(start_samples, reader_client):
     start_samples(base_url="http://laptop.example:8000")
 
     story = reader_client.get("/radar").json["items"][0]

@@ -3,12 +3,13 @@ from urllib.parse import urlsplit
 
 from sqlalchemy import select
 
+from tests.api_requests import format_ids, list_story_ids, save_story
 from tests.factories import create_story, get_past_time
 from yelpaze.models import Article, RssFeed, Story
 from yelpaze.services.retention import archive_old_stories
 
 
-def test_restart_after_a_week_fills_the_radar(start_samples, reader_client):
+def test_restart_after_a_week_gives_30_radar_stories(start_samples, reader_client):
     start_samples(started_at=get_past_time(days=7))
     assert reader_client.get("/radar").json["items"] == []
 
@@ -29,13 +30,12 @@ def test_restart_reopens_archived_samples(start_samples, db_session, reader_clie
 
 def test_restart_keeps_a_saved_story(start_samples, db_session, reader_client):
     start_samples(base_url="http://home.example:8000", started_at=get_past_time(days=7))
-    story_id = str(db_session.scalar(select(Story.id)))
-    reader_client.put(f"/saved/{story_id}?changedAt=2027-01-01T09:00:00Z")
+    story = db_session.scalar(select(Story))
+    save_story(reader_client, story)
 
     start_samples(base_url="http://office.example:9000")
 
-    saved_items = reader_client.get("/saved").json["items"]
-    assert [item["story"]["id"] for item in saved_items] == [story_id]
+    assert list_story_ids(reader_client, "/saved") == format_ids(story)
 
 
 def test_restart_on_another_address_adds_no_article(start_samples, db_session):
@@ -68,7 +68,7 @@ def test_restart_on_another_port_polls_that_port_at_once(start_samples, db_sessi
     assert polls == [(urlsplit(site.rss_base_url).port, site.started_at)] * 14
 
 
-def test_database_with_other_sources_is_left_alone(start_samples, db_session):
+def test_database_with_other_sources_is_unchanged(start_samples, db_session):
     published_at = get_past_time(days=5)
     story = create_story(db_session, published_at=published_at)
 

@@ -43,9 +43,9 @@ def test_push_expires_after_6_hours(quiet_hours):
 
 
 def test_push_expires_when_quiet_hours_begin():
-    assert calculate_push_expiry(NIGHT, parse_istanbul_time("21:00")) == parse_istanbul_time(
-        "22:00"
-    )
+    expires_at = calculate_push_expiry(NIGHT, parse_istanbul_time("21:00"))
+
+    assert expires_at == parse_istanbul_time("22:00")
 
 
 def test_push_expires_when_quiet_hours_begin_on_next_day():

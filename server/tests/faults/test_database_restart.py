@@ -8,7 +8,7 @@ from tests.factories import SIGNING_KEY, create_empty_stories, create_profile
 from tests.faults.temporary_postgres import TemporaryPostgres
 from tests.faults.workloads import (
     advance_five_minutes,
-    count_rows,
+    count_committed_rows,
     queue_notification,
     send_save,
     wait_for_jobs,
@@ -62,7 +62,7 @@ def test_restart_under_load_stores_each_retried_save_once(postgres, engine, db_s
         list(results)
 
     assert set(statuses) == {204, 503}
-    assert count_rows(engine, "saved_stories") == 200
+    assert count_committed_rows(engine, "saved_stories") == 200
 
 
 def test_restart_during_push_ends_worker_and_next_worker_delivers(
@@ -83,4 +83,4 @@ def test_restart_during_push_ends_worker_and_next_worker_delivers(
 
     wait_for_jobs(engine, JobName.DELIVER_NOTIFICATION)
     assert sorted(set(relay.tokens)) == expected_tokens
-    assert count_rows(engine, "push_deliveries WHERE is_sent") == 20
+    assert count_committed_rows(engine, "push_deliveries WHERE is_sent") == 20

@@ -7,7 +7,7 @@ from benchmarks.processes import TIMEOUT_SECONDS, wait_until
 from tests.factories import create_article, create_source, create_story, get_past_time
 from tests.faults.workloads import (
     advance_five_minutes,
-    count_rows,
+    count_committed_rows,
     kill_process,
     list_story_sizes,
     publish_rss_feeds,
@@ -83,7 +83,7 @@ def test_sigterm_lets_running_poll_finish(engine, db_session, outlet, start_work
 def start_two_workers(engine, start_worker):
     start_worker()
     start_worker()
-    wait_until(lambda: count_rows(engine, "procrastinate_workers") == 2 * len(JobQueue))
+    wait_until(lambda: count_committed_rows(engine, "procrastinate_workers") == 2 * len(JobQueue))
 
 
 def test_two_workers_download_each_rss_feed_once(engine, db_session, outlet, start_worker):
@@ -118,7 +118,9 @@ def test_push_does_not_wait_for_blocked_polls(engine, db_session, relay, start_w
 
     wait_for_jobs(engine, JobName.DELIVER_NOTIFICATION)
     assert relay.tokens == ["0"]
-    assert count_rows(engine, "procrastinate_jobs WHERE task_name = 'poll_rss_feeds'") >= 20
+    assert (
+        count_committed_rows(engine, "procrastinate_jobs WHERE task_name = 'poll_rss_feeds'") >= 20
+    )
 
 
 def test_start_runs_daily_job_that_was_missed(engine, db_session, start_worker):
@@ -126,6 +128,6 @@ def test_start_runs_daily_job_that_was_missed(engine, db_session, start_worker):
 
     start_worker()
 
-    wait_until(lambda: not count_rows(engine, "stories WHERE status = 'open'"))
+    wait_until(lambda: not count_committed_rows(engine, "stories WHERE status = 'open'"))
     db_session.refresh(story)
     assert story.status == "archived"

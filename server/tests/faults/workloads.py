@@ -44,7 +44,7 @@ def send_save(api, profile, story):
     ).status
 
 
-def count_rows(engine, from_clause):
+def count_committed_rows(engine, from_clause):
     with engine.connect() as connection:
         return connection.scalar(text(f"SELECT count(*) FROM {from_clause}"))
 
@@ -55,17 +55,23 @@ def list_story_sizes(engine):
 
 
 def wait_for_jobs(engine, job_name):
-    wait_until(lambda: not count_rows(engine, f"procrastinate_jobs WHERE task_name = '{job_name}'"))
+    wait_until(
+        lambda: (
+            not count_committed_rows(engine, f"procrastinate_jobs WHERE task_name = '{job_name}'")
+        )
+    )
 
 
 def wait_for_clustering(engine, article_count):
-    wait_until(lambda: count_rows(engine, "articles WHERE story_id IS NOT NULL") >= article_count)
+    wait_until(
+        lambda: count_committed_rows(engine, "articles WHERE story_id IS NOT NULL") >= article_count
+    )
 
 
 def wait_for_blocked_statement(engine):
     """Return once a statement waits for a row lock."""
     condition = "datname = current_database() AND wait_event = 'transactionid'"
-    wait_until(lambda: count_rows(engine, f"pg_stat_activity WHERE {condition}"))
+    wait_until(lambda: count_committed_rows(engine, f"pg_stat_activity WHERE {condition}"))
 
 
 def kill_process(process):

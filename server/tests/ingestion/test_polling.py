@@ -6,6 +6,7 @@ from sqlalchemy import delete, select, update
 
 from benchmarks.processes import wait_until
 from tests.factories import create_rss_feed, create_source
+from tests.local_http_server import is_loopback_address
 from tests.rss_documents import build_item, build_rss
 from yelpaze.ingestion import polling, polling_state
 from yelpaze.ingestion.pipeline import store_articles
@@ -55,10 +56,8 @@ def add_rss_feed(db_session):
     return add_with_source
 
 
-def poll_at(session_factory, *, minute=0, timeout_seconds=20):
-    fetcher = RssFetcher(
-        is_address_allowed=lambda address: address.is_loopback, timeout_seconds=timeout_seconds
-    )
+def run_poll(session_factory, *, minute=0, timeout_seconds=20):
+    fetcher = RssFetcher(is_address_allowed=is_loopback_address, timeout_seconds=timeout_seconds)
     polling.poll_rss_feeds(session_factory, fetcher, NOW + timedelta(minutes=minute))
 
 
@@ -70,7 +69,7 @@ def read_rows(session_factory, *columns):
 def test_articles_are_stored_and_clustered(session_factory, add_rss_feed, http_server):
     add_rss_feed(http_server.add_response("/rss", DOCUMENT), category="sports")
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     columns = (Article.url, Article.rss_category, Article.story_id.is_not(None))
     assert read_rows(session_factory, *columns) == [(ARTICLE_URL, "sports", True)]
@@ -79,18 +78,27 @@ def test_articles_are_stored_and_clustered(session_factory, add_rss_feed, http_s
 def test_next_poll_sends_the_stored_validators(session_factory, add_rss_feed, http_server):
     add_rss_feed(http_server.add_response("/rss", DOCUMENT, headers=NEW_VALIDATORS))
 
-    poll_at(session_factory)
-    poll_at(session_factory, minute=5)
+    run_poll(session_factory)
+    run_poll(session_factory, minute=5)
 
     headers = http_server.requests[1].headers
     assert headers["If-None-Match"] == '"v2"'
     assert headers["If-Modified-Since"] == "Wed, 04 Nov 2026 11:00:00 GMT"
 
 
+@pytest.mark.parametrize("header", ["ETag", "Last-Modified"])
+def test_nul_in_a_validator_loses_no_article(session_factory, add_rss_feed, http_server, header):
+    add_rss_feed(http_server.add_response("/rss", DOCUMENT, headers={header: "v\x002"}))
+
+    run_poll(session_factory)
+
+    assert read_rows(session_factory, Article.url) == [(ARTICLE_URL,)]
+
+
 def test_unmodified_document_is_a_success(session_factory, add_rss_feed, http_server):
     add_rss_feed(http_server.add_response("/rss", status=304), etag='"v1"')
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert read_rows(session_factory, RssFeed.etag, RssFeed.last_success_at) == [('"v1"', NOW)]
 
@@ -100,7 +108,7 @@ def test_rss_feed_is_polled_in_every_fifth_minute(session_factory, add_rss_feed,
     request_counts = []
 
     for minute in (0.2, 4.9, 5.1):
-        poll_at(session_factory, minute=minute)
+        run_poll(session_factory, minute=minute)
         request_counts.append(len(http_server.requests))
 
     assert request_counts == [1, 1, 2]
@@ -109,7 +117,7 @@ def test_rss_feed_is_polled_in_every_fifth_minute(session_factory, add_rss_feed,
 def test_inactive_source_is_not_polled(session_factory, add_rss_feed, http_server):
     add_rss_feed(http_server.add_response("/rss", DOCUMENT), is_active=False)
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert http_server.requests == []
 
@@ -119,7 +127,7 @@ def test_rss_feeds_are_fetched_concurrently(session_factory, add_rss_feed, http_
     for path in ("/a", "/b", "/c"):
         add_rss_feed(http_server.add_response(path, DOCUMENT, on_request=barrier.wait))
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert read_rows(session_factory, RssFeed.last_success_at) == [(NOW,)] * 3
 
@@ -134,21 +142,23 @@ def test_slow_download_does_not_delay_other_stories(
     add_rss_feed(http_server.add_response("/fast", DOCUMENT))
     add_rss_feed(http_server.add_response("/slow", build_rss(), on_request=wait_for_story))
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert db_session.scalars(select(RssFeed.failure_cause)).all() == [None, None]
 
 
 def test_second_worker_skips_a_claimed_rss_feed(session_factory, add_rss_feed, http_server):
-    url = http_server.add_response("/rss", DOCUMENT, on_request=lambda: poll_at(session_factory))
+    url = http_server.add_response("/rss", DOCUMENT, on_request=lambda: run_poll(session_factory))
     add_rss_feed(url)
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert len(http_server.requests) == 1
 
 
-def test_claim_of_a_killed_worker_comes_due_again(session_factory, add_rss_feed, http_server):
+def test_claim_of_a_killed_worker_expires_after_five_minutes(
+    session_factory, add_rss_feed, http_server
+):
     class ExitingFetcher:
         def fetch_document(self, rss_url, validators):
             raise SystemExit
@@ -157,7 +167,7 @@ def test_claim_of_a_killed_worker_comes_due_again(session_factory, add_rss_feed,
     with pytest.raises(SystemExit):
         polling.poll_rss_feeds(session_factory, ExitingFetcher(), NOW)
 
-    poll_at(session_factory, minute=5)
+    run_poll(session_factory, minute=5)
 
     assert read_rows(session_factory, Article.url) == [(ARTICLE_URL,)]
 
@@ -178,7 +188,7 @@ def test_rss_feed_edited_during_its_download_is_skipped(
     url = http_server.add_response("/rss", DOCUMENT, status=status, on_request=apply_edit)
     add_rss_feed(url)
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert read_rows(session_factory, Article.url) == []
     assert (NOW,) not in read_rows(session_factory, RssFeed.last_polled_at)
@@ -190,7 +200,7 @@ def test_failure_is_recorded_with_its_cause_and_keeps_the_validators(
 ):
     add_rss_feed(add_failure(http_server), etag='"v1"')
 
-    poll_at(session_factory, timeout_seconds=0.2 if expected_cause == "timeout" else 20)
+    run_poll(session_factory, timeout_seconds=0.2 if expected_cause == "timeout" else 20)
 
     columns = (RssFeed.failure_cause, RssFeed.etag, RssFeed.last_modified)
     assert read_rows(session_factory, *columns) == [(expected_cause, '"v1"', None)]
@@ -198,10 +208,10 @@ def test_failure_is_recorded_with_its_cause_and_keeps_the_validators(
 
 def test_next_poll_recovers_from_a_truncated_document(session_factory, add_rss_feed, http_server):
     add_rss_feed(http_server.add_response("/rss", DOCUMENT[:-20]))
-    poll_at(session_factory)
+    run_poll(session_factory)
     http_server.add_response("/rss", DOCUMENT)
 
-    poll_at(session_factory, minute=5)
+    run_poll(session_factory, minute=5)
 
     columns = (RssFeed.failure_count, RssFeed.failure_cause, RssFeed.failing_since)
     assert read_rows(session_factory, *columns) == [(0, None, None)]
@@ -216,7 +226,7 @@ def test_backoff_doubles_up_to_an_hour(
 ):
     add_rss_feed(http_server.add_response("/rss", status=500), failure_count=failure_count)
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert read_rows(session_factory, RssFeed.next_poll_at) == [
         (NOW + timedelta(minutes=expected_minutes),)
@@ -226,8 +236,8 @@ def test_backoff_doubles_up_to_an_hour(
 def test_repeated_failure_keeps_its_start_time(session_factory, add_rss_feed, http_server):
     add_rss_feed(http_server.add_response("/rss", status=500))
 
-    poll_at(session_factory)
-    poll_at(session_factory, minute=5)
+    run_poll(session_factory)
+    run_poll(session_factory, minute=5)
 
     assert read_rows(session_factory, RssFeed.failure_count, RssFeed.failing_since) == [(2, NOW)]
 
@@ -235,7 +245,7 @@ def test_repeated_failure_keeps_its_start_time(session_factory, add_rss_feed, ht
 def test_retry_after_extends_the_backoff(session_factory, add_rss_feed, http_server):
     add_rss_feed(http_server.add_response("/rss", status=429, headers={"Retry-After": "7200"}))
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert read_rows(session_factory, RssFeed.next_poll_at) == [(NOW + timedelta(hours=2),)]
 
@@ -254,7 +264,7 @@ def test_storage_error_rolls_back_only_its_own_rss_feed(
     add_rss_feed(sports_url, category="sports")
     add_rss_feed(http_server.add_response("/rss", DOCUMENT, headers=NEW_VALIDATORS))
 
-    poll_at(session_factory)
+    run_poll(session_factory)
 
     assert read_rows(session_factory, Article.url) == [(ARTICLE_URL,)]
     assert read_rows(session_factory, RssFeed.etag, RssFeed.failure_cause) == [

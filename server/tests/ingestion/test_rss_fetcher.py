@@ -8,7 +8,7 @@ from ipaddress import ip_address
 import pytest
 import trustme
 
-from tests.local_http_server import LocalHttpServer
+from tests.local_http_server import LocalHttpServer, is_loopback_address
 from yelpaze.ingestion import http_connections
 from yelpaze.ingestion.rss_errors import RssFeedError
 from yelpaze.ingestion.rss_fetcher import FetchedDocument, RssFetcher, Validators
@@ -33,7 +33,7 @@ def https_server(monkeypatch):
 
 
 def fetch_document(url, validators=None, **options):
-    options.setdefault("is_address_allowed", lambda address: address.is_loopback)
+    options.setdefault("is_address_allowed", is_loopback_address)
     return RssFetcher(**options).fetch_document(url, validators or Validators())
 
 
@@ -161,12 +161,8 @@ def test_timeout_covers_name_resolution(monkeypatch):
         release_event.set()
 
 
-def test_closed_port_is_a_connection_failure():
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        error = fetch_error(f"http://127.0.0.1:{bound_socket.getsockname()[1]}/rss")
-
-    assert error.cause == "connection_failed"
+def test_closed_port_is_a_connection_failure(closed_port):
+    assert fetch_error(f"http://127.0.0.1:{closed_port}/rss").cause == "connection_failed"
 
 
 @pytest.mark.parametrize(

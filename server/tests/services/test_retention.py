@@ -117,7 +117,7 @@ def test_tombstone_is_deleted_90_days_after_it_was_received(
     assert count_rows(db_session, SavedStory) == expected_count
 
 
-def test_save_outlives_tombstones_of_other_stories_and_readers(
+def test_tombstone_expiry_keeps_saves_of_other_stories_and_readers(
     db_session, reader_client, create_reader_client, apply_retention
 ):
     story = create_story(db_session)

@@ -25,7 +25,7 @@ def test_limit_keeps_most_similar_story(db_session):
     assert find_similar_story_ids(db_session, story.id, limit=1) == [closest_story.id]
 
 
-def test_story_outside_48_hours_is_left_out(db_session):
+def test_story_outside_48_hours_is_excluded(db_session):
     story = create_story(db_session, title=TITLE, published_at=get_past_time(hours=1))
     create_story(db_session, title=TITLE, published_at=get_past_time(hours=50))
 

@@ -54,10 +54,8 @@ def test_merge_during_ingestion_loses_no_article(db_session, editor_client):
 
 def test_rerating_during_merge_reaches_target(db_session, editor_client):
     source = create_source(db_session, leaning=-1)
-    story, target = (
-        create_story(db_session, sources=[source]),
-        create_story(db_session, leanings=[0]),
-    )
+    story = create_story(db_session, sources=[source])
+    target = create_story(db_session, leanings=[0])
     merge_stories_as_editor(db_session, story.id, target.id)
 
     run_during_transaction(db_session, lambda: put_source(editor_client, source, leaning=2))
