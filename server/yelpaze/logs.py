@@ -25,8 +25,16 @@ def create_log_formatter() -> logging.Formatter:
     return RedactingFormatter("%(levelname)s %(name)s %(message)s", timestamp=True)
 
 
+def is_record_logged(record: logging.LogRecord) -> bool:
+    """Procrastinate logs at INFO both its routine steps and a job failure that it will retry."""
+    is_queue_info = record.name.startswith("procrastinate") and record.levelno == logging.INFO
+    return not is_queue_info or bool(record.exc_info)
+
+
 def configure_logging() -> None:
     handler = logging.StreamHandler()
+    handler.addFilter(is_record_logged)
     handler.setFormatter(create_log_formatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler])
-    logging.getLogger("yelpaze").setLevel(logging.INFO)
+    for logger_name in ("yelpaze", "procrastinate"):
+        logging.getLogger(logger_name).setLevel(logging.INFO)

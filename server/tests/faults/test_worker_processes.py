@@ -123,6 +123,16 @@ def test_push_does_not_wait_for_blocked_polls(engine, db_session, relay, start_w
     )
 
 
+def test_job_failure_is_logged_before_its_retries_end(db_session, settings, start_worker, log_path):
+    queue_notification(db_session)
+    settings.push_relay_url = None
+
+    start_worker()
+
+    wait_until(lambda: "deliver_notification" in log_path.read_text())
+    assert "PUSH_RELAY_URL is set for the API but not for the worker" in log_path.read_text()
+
+
 def test_start_runs_daily_job_that_was_missed(engine, db_session, start_worker):
     story = create_story(db_session, published_at=get_past_time(days=31))
 
