@@ -1,4 +1,4 @@
-"""Refits the similarity model on a labelled corpus, and checks it on articles it has not seen."""
+"""Fits the similarity model on labelled corpora, and checks it on articles it has not seen."""
 
 import math
 from collections.abc import Sequence
@@ -9,7 +9,7 @@ from statistics import fmean
 
 import click
 
-from evaluation.corpus import CorpusArticle, corpus_argument, read_corpus
+from evaluation.corpus import CorpusArticle, read_corpus
 from evaluation.logistic_regression import Example, fit_logistic_regression
 from evaluation.measures import GroupingMeasures, measure_grouping
 from evaluation.memory_replay import MemoryReplay
@@ -24,13 +24,17 @@ from yelpaze.domain.similarity import (
 from yelpaze.domain.term_index import TermIndex
 
 # A false join makes the leaning bar wrong, whereas a missed one only leaves it incomplete.
-FALSE_JOIN_EXTRA_WEIGHT = 1
+FALSE_JOIN_EXTRA_WEIGHT = 0.4
 # Stops a few large stories from deciding the fit.
 MAX_EXAMPLE_WEIGHT = 4
 
+Corpus = Sequence[CorpusArticle]
+
 
 @click.command()
-@corpus_argument
+@click.argument(
+    "corpus_paths", metavar="FILE...", nargs=-1, required=True, type=click.Path(path_type=Path)
+)
 @click.option(
     "--without",
     "omitted_features",
@@ -38,43 +42,54 @@ MAX_EXAMPLE_WEIGHT = 4
     multiple=True,
     help="Fits without this feature, to show what it contributes.",
 )
-def fit_similarity(corpus_path: Path, omitted_features: Sequence[str]) -> None:
-    """Fit on each half of FILE and measure on the other, then print the model for all of FILE."""
-    articles = sorted(read_corpus(corpus_path), key=lambda article: article.published_at)
-    if not all(article.story_label for article in articles):
-        raise click.ClickException(f"Every line of {corpus_path} needs a story_label")
-    middle_index = len(articles) // 2
-    first_half, second_half = articles[:middle_index], articles[middle_index:]
-    for description, training_articles, test_articles in [
-        ("Fitted on the first half, measured on the second", first_half, second_half),
-        ("Fitted on the second half, measured on the first", second_half, first_half),
-        ("Fitted and measured on all", articles, articles),
-    ]:
-        model = fit_model(training_articles, omitted_features)
-        click.echo(f"{description}: {measure_model(model, test_articles)}")
+def fit_similarity(corpus_paths: Sequence[Path], omitted_features: Sequence[str]) -> None:
+    """Measure each FILE with a model fitted on the others, then print the model for all of them."""
+    corpora = {path: read_labelled_corpus(path) for path in corpus_paths}
+    for path, corpus in corpora.items():
+        if other_corpora := [other for other in corpora.values() if other is not corpus]:
+            model = fit_model(other_corpora, omitted_features)
+            click.echo(f"{path.name}, fitted on the other files: {measure_model(model, corpus)}")
+    model = fit_model(list(corpora.values()), omitted_features)
+    for path, corpus in corpora.items():
+        click.echo(f"{path.name}, fitted on all files: {measure_model(model, corpus)}")
     click.echo(f"FITTED_MODEL = {model}")
 
 
-def fit_model(
-    articles: Sequence[CorpusArticle], omitted_features: Sequence[str]
-) -> SimilarityModel:
-    examples = collect_examples(articles, omitted_features)
+def read_labelled_corpus(path: Path) -> Corpus:
+    corpus = read_corpus(path)
+    if not all(article.story_label for article in corpus):
+        raise click.ClickException(f"Every line of {path} needs a story_label")
+    return corpus
+
+
+def fit_model(corpora: Sequence[Corpus], omitted_features: Sequence[str]) -> SimilarityModel:
+    """Fit twice: the second fit adds the comparisons that follow from the first model's errors."""
+    examples: list[Example] = []
+    for corpus in corpora:
+        examples += collect_examples(corpus, None, omitted_features)
+    first_model = fit_examples(examples)
+    for corpus in corpora:
+        examples += collect_examples(corpus, first_model, omitted_features)
+    return fit_examples(examples)
+
+
+def fit_examples(examples: Sequence[Example]) -> SimilarityModel:
     if len({example.is_same_story for example in examples}) < 2:
-        raise click.ClickException("Each half needs similar articles with equal and unequal labels")
+        raise click.ClickException("A fit needs similar articles with equal and unequal labels")
     model = fit_logistic_regression(examples)
     # Moves the decision boundary of the regression from 0.5 to SIMILARITY_THRESHOLD.
     threshold_logit = math.log(SIMILARITY_THRESHOLD / (1 - SIMILARITY_THRESHOLD))
     return SimilarityModel(
-        weights=Features(*(round(weight, 1) for weight in model.weights)),
+        weights=Features(*(round(weight, 2) for weight in model.weights)),
         intercept=round(model.intercept + threshold_logit, 2),
     )
 
 
 def collect_examples(
-    articles: Sequence[CorpusArticle], omitted_features: Sequence[str]
+    corpus: Corpus, model: SimilarityModel | None, omitted_features: Sequence[str]
 ) -> list[Example]:
-    """Return one example for each comparison that clustering with the current model makes."""
-    replay = MemoryReplay(articles)
+    """Cluster `corpus` by `model`, or by its labels if None, and return each comparison made."""
+    replay = MemoryReplay(corpus)
     examples = []
 
     def record_comparison(first: Cluster, second: Cluster, index: TermIndex) -> float:
@@ -87,15 +102,15 @@ def collect_examples(
         features = extract_features(first, second, index)
         features = features._replace(**dict.fromkeys(omitted_features, 0))
         examples.append(Example(features, is_same_story, weight))
-        return calculate_similarity(first, second, index)
+        return calculate_similarity(first, second, index, model) if model else float(is_same_story)
 
     replay.cluster_articles(record_comparison)
     return examples
 
 
-def measure_model(model: SimilarityModel, articles: Sequence[CorpusArticle]) -> GroupingMeasures:
+def measure_model(model: SimilarityModel, corpus: Corpus) -> GroupingMeasures:
     similarity_function = partial(calculate_similarity, model=model)
-    return measure_grouping(MemoryReplay(articles).cluster_articles(similarity_function))
+    return measure_grouping(MemoryReplay(corpus).cluster_articles(similarity_function))
 
 
 if __name__ == "__main__":

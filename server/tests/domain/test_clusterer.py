@@ -89,7 +89,7 @@ def test_daily_template_starts_new_story_each_day():
 def test_continuous_repetition_does_not_keep_story_open():
     articles = [build_article(TITLE, hour=hour) for hour in range(0, 120, 12)]
 
-    assert get_cluster_sizes(articles) == [5, 5]
+    assert get_cluster_sizes(articles) == [2, 2, 2, 2, 2]
 
 
 @pytest.mark.parametrize(("hour", "expected_size"), [(48, 2), (49, 1), (-48, 2), (-49, 1)])

@@ -35,7 +35,20 @@ def test_later_summary_terms_weigh_less():
     ],
 )
 def test_title_names_are_found_by_capitals(title, summary, expected_names):
-    assert analyze_article(title, summary)["title_names"] == expected_names
+    assert analyze_article(title, summary)["names"] == expected_names
+
+
+@pytest.mark.parametrize(
+    "summary", ["Sinop'ta tören yapıldı.", "Sinop’taki tören bitti.", "Sinop'un Gerze ilçesinde."]
+)
+def test_location_in_summary_is_name(summary):
+    assert analyze_article("Köprü açıldı", summary)["names"] == ["sinop"]
+
+
+def test_key_terms_are_in_both_title_and_summary():
+    terms = analyze_article("Tarihi köprü açıldı", "Köprünün onarımı bitti.")
+
+    assert terms["key_terms"] == ["kopru"]
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,6 @@
 """Assigns new articles to clusters, and merges clusters that grow alike."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from datetime import timedelta
 from itertools import islice
 from operator import attrgetter
@@ -12,6 +12,8 @@ from yelpaze.domain.term_index import TermIndex
 CLUSTERING_WINDOW = timedelta(hours=48)
 # Trades recall for speed: only the clusters of the articles that a search returns are scored.
 SEARCH_RESULT_COUNT = 5
+# A search result below this cosine with the new article almost never leads to a match.
+MIN_SEARCH_RESULT_COSINE = 0.15
 
 SimilarityFunction = Callable[[Cluster, Cluster, TermIndex], float]
 
@@ -38,16 +40,45 @@ class Clusterer:
     def assign_new_articles(self) -> list[Cluster]:
         """Return the clusters that contain the new articles. All others are unchanged."""
         for article in self._new_articles:
-            cluster = Cluster((article,))
-            self._register_cluster(cluster)
-            while match := self._find_best_match(cluster):
-                cluster = _merge_clusters(match, cluster)
-                self._register_cluster(cluster)
+            self._assign_article(article)
         clusters = (self._clusters_by_article[article] for article in self._new_articles)
         return list(dict.fromkeys(clusters))
 
     def score_candidates(self, cluster: Cluster, search_result_count: int) -> dict[Cluster, float]:
         """Return the similarity to `cluster` of those that a search finds in the time window."""
+        search_results = self._index.search_articles(cluster.sampled_articles)
+        articles = self._select_search_results(cluster, search_results, search_result_count)
+        return self._score_clusters(cluster, articles)
+
+    def _assign_article(self, article: ClusterArticle) -> None:
+        """Join `article` to its best match, then merge the grown cluster with further matches."""
+        cluster = Cluster((article,))
+        self._register_cluster(cluster)
+        search_results = self._index.search_articles([article])
+        while match := self._find_best_match(cluster, article, search_results):
+            cluster = _merge_clusters(match, cluster)
+            self._register_cluster(cluster)
+
+    def _find_best_match(
+        self, cluster: Cluster, new_article: ClusterArticle, search_results: list[ClusterArticle]
+    ) -> Cluster | None:
+        articles = [
+            article
+            for article in self._select_search_results(cluster, search_results, SEARCH_RESULT_COUNT)
+            if self._index.calculate_cosine(new_article, article) >= MIN_SEARCH_RESULT_COSINE
+        ]
+        similarities = self._score_clusters(cluster, articles)
+        matches = [
+            candidate
+            for candidate, similarity in similarities.items()
+            if similarity >= SIMILARITY_THRESHOLD and _can_merge(cluster, candidate)
+        ]
+        return max(matches, key=similarities.__getitem__, default=None)
+
+    def _select_search_results(
+        self, cluster: Cluster, search_results: list[ClusterArticle], result_count: int
+    ) -> Iterable[ClusterArticle]:
+        """Return the first `result_count` results that are in other clusters in the time window."""
 
         def is_in_candidate(article: ClusterArticle) -> bool:
             # A new article has no cluster until it is assigned.
@@ -56,22 +87,16 @@ class Clusterer:
                 return False
             return abs(candidate.last_updated_at - cluster.last_updated_at) <= CLUSTERING_WINDOW
 
-        found_articles = self._index.search_articles(cluster.sampled_articles)
-        articles = islice(filter(is_in_candidate, found_articles), search_result_count)
+        return islice(filter(is_in_candidate, search_results), result_count)
+
+    def _score_clusters(
+        self, cluster: Cluster, articles: Iterable[ClusterArticle]
+    ) -> dict[Cluster, float]:
         candidates = dict.fromkeys(self._clusters_by_article[article] for article in articles)
         return {
             candidate: self._similarity_function(cluster, candidate, self._index)
             for candidate in candidates
         }
-
-    def _find_best_match(self, cluster: Cluster) -> Cluster | None:
-        similarities = self.score_candidates(cluster, SEARCH_RESULT_COUNT)
-        matches = [
-            candidate
-            for candidate, similarity in similarities.items()
-            if similarity >= SIMILARITY_THRESHOLD and _can_merge(cluster, candidate)
-        ]
-        return max(matches, key=similarities.__getitem__, default=None)
 
     def _register_cluster(self, cluster: Cluster) -> None:
         self._clusters_by_article.update(dict.fromkeys(cluster.articles, cluster))

@@ -35,9 +35,5 @@ class Cluster:
         self.first_seen_at, self.last_updated_at = min(times), max(times)
 
     @property
-    def source_ids(self) -> set[str]:
-        return {article.source_id for article in self.articles}
-
-    @property
     def sampled_articles(self) -> tuple[ClusterArticle, ...]:
         return self.articles[:: math.ceil(len(self.articles) / MAX_SAMPLE_SIZE)]

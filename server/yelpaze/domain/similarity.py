@@ -7,7 +7,7 @@ from itertools import product
 from statistics import fmean
 from typing import NamedTuple
 
-from yelpaze.domain.clusters import Cluster, ClusterArticle
+from yelpaze.domain.clusters import Cluster
 from yelpaze.domain.term_index import TermIndex
 
 SIMILARITY_THRESHOLD = 0.82
@@ -17,19 +17,27 @@ ONE_HOUR = timedelta(hours=1)
 # matching text is weak evidence and each further hour lowers the logit.
 SAME_DAY_GAP_HOURS = 16
 NEXT_DAY_PENALTY_PER_HOUR = 0.5
-# At this maximum, only a verbatim copy from a further source still joins.
-MAX_NEXT_DAY_PENALTY = 3.6
+# At this maximum, a verbatim title from a further source still joins.
+MAX_NEXT_DAY_PENALTY = 2.5
 # Within this gap, another source's identical title joins whatever the summaries say.
 IDENTICAL_TITLE_GAP_HOURS = 20
 
 
 class Features(NamedTuple):
-    # The cosine of each article of the smaller cluster with its nearest in the other, averaged.
+    # The square root of the mean cosine of the smaller cluster's articles with their nearest.
     text_cosine: float
-    # The share of a title's names that the other article lacks, averaged over the article pairs.
-    missing_names: float
-    # The share of the article pairs whose titles attribute a statement to the same speaker.
-    same_speaker: float
+    # ln(1 + shared terms that few other articles have). A template's terms recur elsewhere.
+    exclusive_terms: float
+    # The share of a cluster's names that the other never mentions, on the side where it is lower.
+    # A short text omits names, but only another event also has names of its own.
+    conflicting_names: float
+    # The same share for key terms.
+    conflicting_key_terms: float
+    # The share of a cluster's speakers that the other never mentions, averaged over both sides.
+    missing_speakers: float
+    # The share of the article pairs in which both titles have a speaker. Outlets quote different
+    # passages of one speech, so its reports have few words in common.
+    both_statements: float
     # ln(1 + hours between the first articles of the two clusters).
     time_gap: float
     # ln(1 + sources in both clusters). An outlet that publishes again often has a new event.
@@ -49,14 +57,17 @@ class SimilarityModel(NamedTuple):
 # Fitted with `npm run clustering:fit`.
 FITTED_MODEL = SimilarityModel(
     weights=Features(
-        text_cosine=9.5,
-        missing_names=-2.9,
-        same_speaker=1.1,
-        time_gap=-0.8,
-        repeated_sources=-1.1,
-        single_source=-4.3,
+        text_cosine=7.27,
+        exclusive_terms=1.86,
+        conflicting_names=-2.55,
+        conflicting_key_terms=-2.24,
+        missing_speakers=-2.85,
+        both_statements=1.39,
+        time_gap=-0.63,
+        repeated_sources=-2.29,
+        single_source=-1.76,
     ),
-    intercept=-1.21,
+    intercept=-4.0,
 )
 
 
@@ -74,21 +85,20 @@ def calculate_similarity(
 
 
 def extract_features(first: Cluster, second: Cluster, index: TermIndex) -> Features:
-    smaller, larger = sorted([first, second], key=lambda cluster: len(cluster.articles))
-    all_pairs = list(product(smaller.sampled_articles, larger.sampled_articles))
-    cross_source_pairs = [pair for pair in all_pairs if pair[0].source_id != pair[1].source_id]
-    pairs = cross_source_pairs or all_pairs
-    nearest_cosines: dict[ClusterArticle, float] = {}
-    for article, other in pairs:
-        cosine = index.calculate_cosine(article, other)
-        nearest_cosines[article] = max(cosine, nearest_cosines.get(article, 0))
+    first_profile, second_profile = index.get_profile(first), index.get_profile(second)
+    is_single_source = len(first_profile.source_ids | second_profile.source_ids) == 1
+    first_missing = first_profile.calculate_missing_shares(second_profile)
+    second_missing = second_profile.calculate_missing_shares(first_profile)
     return Features(
-        text_cosine=fmean(nearest_cosines.values()),
-        missing_names=fmean([_calculate_missing_name_share(*pair) for pair in pairs]),
-        same_speaker=fmean([_has_same_speaker(*pair) for pair in pairs]),
+        text_cosine=math.sqrt(_calculate_nearest_cosine(first, second, index, is_single_source)),
+        exclusive_terms=math.log1p(index.count_exclusive_terms(first, second)),
+        conflicting_names=min(first_missing.names, second_missing.names),
+        conflicting_key_terms=min(first_missing.key_terms, second_missing.key_terms),
+        missing_speakers=(first_missing.speakers + second_missing.speakers) / 2,
+        both_statements=first_profile.statement_share * second_profile.statement_share,
         time_gap=math.log1p(_calculate_gap_hours(first, second)),
-        repeated_sources=math.log1p(len(first.source_ids & second.source_ids)),
-        single_source=not cross_source_pairs,
+        repeated_sources=math.log1p(len(first_profile.source_ids & second_profile.source_ids)),
+        single_source=is_single_source,
     )
 
 
@@ -102,18 +112,23 @@ def _calculate_gap_hours(first: Cluster, second: Cluster) -> float:
     return abs(first.first_seen_at - second.first_seen_at) / ONE_HOUR
 
 
-def _calculate_missing_name_share(first: ClusterArticle, second: ClusterArticle) -> float:
-    share = 0.0
-    for article, other in ((first, second), (second, first)):
-        names = article.terms["title_names"]
-        for name in names:
-            if name not in other.terms["weights"]:
-                share += 0.5 / len(names)
-    return share
-
-
-def _has_same_speaker(first: ClusterArticle, second: ClusterArticle) -> bool:
-    return not set(first.terms["speakers"]).isdisjoint(second.terms["speakers"])
+def _calculate_nearest_cosine(
+    first: Cluster, second: Cluster, index: TermIndex, is_single_source: bool
+) -> float:
+    """Compare only articles of different sources, unless `is_single_source`."""
+    smaller_sample, larger_sample = sorted(
+        [first.sampled_articles, second.sampled_articles], key=len
+    )
+    nearest_cosines = []
+    for article in smaller_sample:
+        cosines = [
+            index.calculate_cosine(article, other)
+            for other in larger_sample
+            if is_single_source or other.source_id != article.source_id
+        ]
+        if cosines:
+            nearest_cosines.append(max(cosines))
+    return fmean(nearest_cosines or [0])
 
 
 def _has_identical_title(first: Cluster, second: Cluster) -> bool:

@@ -24,6 +24,10 @@ WORD_PATTERN = re.compile(r"(\w+)(?:['’‘]\w+)?")
 CAPITALIZED_WORD = r"\b[A-ZÀ-ÞĞİŞ]\w*"
 # A capital marks a name in the middle of a sentence, or before an apostrophe and a suffix.
 NAME_PATTERN = re.compile(rf"(?<=[\w,] ){CAPITALIZED_WORD}|{CAPITALIZED_WORD}(?=['’‘]\w)")
+# Matches the two forms of a location, "Rize'de" and "Rize'nin Pazar ilçesinde".
+LOCATION_PATTERN = re.compile(
+    rf"{CAPITALIZED_WORD}(?=['’‘]n?(?:[dt][ae](?:ki)?\b|[ıiuü]n \w+ ilçe))"
+)
 # Matches the two forms of attribution, "Vali'den açıklama" and "Vali: ...".
 SPEAKER_PATTERN = re.compile(rf"{CAPITALIZED_WORD}(?=['’‘]n?[dt][ae]n\b|:)")
 
@@ -32,16 +36,22 @@ class ArticleTerms(TypedDict):
     """Everything that similarity reads of an article's text. It is stored as JSON."""
 
     weights: dict[str, float]
-    title_names: list[str]
+    # The names in the title, and the locations anywhere in the text.
+    names: list[str]
+    # The title terms that the summary repeats. They state the subject.
+    key_terms: list[str]
     speakers: list[str]
     folded_title: str
 
 
 def analyze_article(title: str, summary: str | None) -> ArticleTerms:
     title_terms = _extract_terms(title)
+    summary_terms = _extract_terms(summary or "")
+    text = f"{title}\n{summary or ''}"
     return ArticleTerms(
-        weights=_calculate_weights(title_terms, _extract_terms(summary or "")),
-        title_names=sorted(_extract_title_names(title_terms, f"{title}\n{summary or ''}")),
+        weights=_calculate_weights(title_terms, summary_terms),
+        names=sorted(_extract_title_names(title_terms, text) | _find_terms(LOCATION_PATTERN, text)),
+        key_terms=sorted(set(title_terms).intersection(summary_terms)),
         speakers=sorted(_find_terms(SPEAKER_PATTERN, title)),
         folded_title=" ".join(WORD_PATTERN.findall(fold_text(title))),
     )
