@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
+import { ScrollView } from 'react-native'
 import { renderWithTheme } from '../../tests/renderWithTheme'
 import { ConfirmationSheet } from './ConfirmationSheet'
 
@@ -25,6 +26,15 @@ test('the confirm button confirms', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Sil' }))
 
   expect(onConfirm).toHaveBeenCalledTimes(1)
+})
+
+test('the buttons do not scroll with the message', () => {
+  renderSheet({ busy: false })
+
+  const scrollView = within(screen.UNSAFE_getByType(ScrollView))
+
+  expect(scrollView.getByText('Geri alınamaz.')).toBeOnTheScreen()
+  expect(scrollView.queryAllByRole('button')).toEqual([])
 })
 
 test("Android's back button cancels", () => {

@@ -41,10 +41,8 @@ export function ConfirmationSheet({
     if (!busy) onCancel()
   }
 
-  return (
-    <Sheet visible={visible} title={title} onClose={cancelUnlessBusy}>
-      {children}
-      <Text color="textSecondary">{message}</Text>
+  const footer = (
+    <>
       {error ? <ErrorBanner message={error} /> : null}
       <Button
         label={confirmLabel}
@@ -54,6 +52,13 @@ export function ConfirmationSheet({
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="text" disabled={busy} onPress={onCancel} />
+    </>
+  )
+
+  return (
+    <Sheet visible={visible} title={title} footer={footer} onClose={cancelUnlessBusy}>
+      {children}
+      <Text color="textSecondary">{message}</Text>
     </Sheet>
   )
 }

@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed'
 import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native'
 import Animated, { SlideInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context'
 import { strings } from '../i18n/tr'
@@ -16,9 +16,11 @@ interface SheetProps {
   onClose: () => void
   title?: string
   children: ReactNode
+  /** Stays visible below `children` while they scroll. */
+  footer?: ReactNode
 }
 
-export function Sheet({ visible, onClose, title, children }: SheetProps) {
+export function Sheet({ visible, onClose, title, children, footer }: SheetProps) {
   const styles = useStyles(useSafeAreaInsets())
   // A Modal would otherwise cover the story that a tapped notification opens above its screen.
   const isScreenFocused = useIsFocused()
@@ -52,6 +54,7 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
             ) : null}
             {children}
           </ScrollView>
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -70,6 +73,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }, insets: EdgeIns
   sheet: {
     flexShrink: 1,
     overflow: 'hidden',
+    paddingBottom: insets.bottom + spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.cardBackground,
@@ -78,6 +82,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }, insets: EdgeIns
     gap: spacing.md,
     paddingHorizontal: spacing.lg + spacing.xs,
     paddingTop: spacing.xl,
-    paddingBottom: insets.bottom + spacing.lg,
+    paddingBottom: spacing.sm,
   },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
 }))

@@ -32,8 +32,14 @@ export function SourceSheet({ source, visible, onClose, hasSourcesLink = true }:
     router.push('/sources')
   }
 
+  const footer = hasSourcesLink ? (
+    <Button label={strings.sourceSheet.allSources} onPress={openSources} />
+  ) : (
+    <Button label={strings.actions.close} variant="secondary" onPress={onClose} />
+  )
+
   return (
-    <Sheet visible={visible} onClose={onClose}>
+    <Sheet visible={visible} footer={footer} onClose={onClose}>
       <View style={styles.header}>
         <SourceAvatar name={name} size={48} />
         <View style={styles.titles}>
@@ -56,20 +62,6 @@ export function SourceSheet({ source, visible, onClose, hasSourcesLink = true }:
       </SectionLabel>
       <LeaningNote sourceId={source.id} />
       <LeaningDisclaimer />
-      {hasSourcesLink ? (
-        <Button
-          label={strings.sourceSheet.allSources}
-          onPress={openSources}
-          style={styles.button}
-        />
-      ) : (
-        <Button
-          label={strings.actions.close}
-          variant="secondary"
-          onPress={onClose}
-          style={styles.button}
-        />
-      )}
     </Sheet>
   )
 }
@@ -105,5 +97,4 @@ function LeaningNote({ sourceId }: { sourceId: string }) {
 const useStyles = makeStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
   titles: { flex: 1 },
-  button: { marginTop: spacing.xs },
 }))
