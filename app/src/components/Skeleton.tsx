@@ -5,7 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { strings } from '../i18n/tr'
 
 const PULSE_ANIMATION = {
-  animationName: { from: { opacity: 0.4 }, to: { opacity: 1 } },
+  animationName: { from: { opacity: 0.55 }, to: { opacity: 0.25 } },
   animationDuration: 900,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
@@ -44,6 +44,6 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
 }
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  base: { backgroundColor: colors.divider, opacity: 0.6 },
+  base: { backgroundColor: colors.skeleton, opacity: 0.55 },
   group: { gap: spacing.md },
 }))

@@ -4,8 +4,8 @@ import type { EditorSource } from '../../lib/api/schema'
 import { useEditorSources } from '../../store/editorHooks'
 import { EmptyState } from '../EmptyState'
 import { ResourceScrollView } from '../ResourceScrollView'
-import { RowListSkeleton } from '../RowListSkeleton'
 import { SectionLabel } from '../SectionLabel'
+import { SourceListSkeleton } from '../SourceListSkeleton'
 import { SourceHealthRows } from './SourceHealthRows'
 import { WorkingSourcesCard } from './WorkingSourcesCard'
 
@@ -18,7 +18,7 @@ export function openNewSource(): void {
 export function SourcesTab() {
   const sources = useEditorSources()
   return (
-    <ResourceScrollView resource={sources} skeleton={<RowListSkeleton rowCount={8} />}>
+    <ResourceScrollView resource={sources} skeleton={<SourceListSkeleton />}>
       {({ items }) => <SourceSections sources={items} />}
     </ResourceScrollView>
   )

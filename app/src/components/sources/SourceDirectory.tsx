@@ -1,17 +1,15 @@
 import { strings } from '../../i18n/tr'
 import { useSources } from '../../store/resourceHooks'
-import { Card } from '../Card'
 import { EmptyState } from '../EmptyState'
 import { ResourceScrollView } from '../ResourceScrollView'
-import { RowListSkeleton } from '../RowListSkeleton'
-import { Skeleton } from '../Skeleton'
+import { SourceListSkeleton } from '../SourceListSkeleton'
 import { SourcesByBucket } from './SourcesByBucket'
 
 export function SourceDirectory() {
   const sources = useSources()
   const { empty } = strings.sourceDirectory
   return (
-    <ResourceScrollView resource={sources} skeleton={<SourceDirectorySkeleton />}>
+    <ResourceScrollView resource={sources} skeleton={<SourceListSkeleton />}>
       {({ items }) =>
         items.length > 0 ? (
           <SourcesByBucket sources={items} />
@@ -25,19 +23,5 @@ export function SourceDirectory() {
         )
       }
     </ResourceScrollView>
-  )
-}
-
-function SourceDirectorySkeleton() {
-  return (
-    <>
-      <Card>
-        <Skeleton width="55%" height={22} />
-        <Skeleton height={18} />
-        <Skeleton height={18} />
-        <Skeleton width="75%" height={18} />
-      </Card>
-      <RowListSkeleton rowCount={6} />
-    </>
   )
 }

@@ -17,7 +17,7 @@ import { ThemedRefreshControl } from '../ThemedRefreshControl'
 import { StoryHeader } from './StoryHeader'
 
 // The cover's height below the status bar, as a ratio of the window's height.
-const IMAGE_HEIGHT_RATIO = 0.28
+export const IMAGE_HEIGHT_RATIO = 0.28
 const ARTWORK_HEIGHT_RATIO = 0.2
 
 interface StoryLayoutProps {
