@@ -3,13 +3,13 @@ import type { TagList } from '../../lib/api/schema'
 import type { Resource } from '../../store/resource'
 import { ExplanationRow } from '../ExplanationRow'
 import { RowList } from '../RowList'
-import { SectionLabel } from '../SectionLabel'
+import { SectionHeader } from '../SectionHeader'
 import { TagResults } from './TagResults'
 
 export function PopularTags({ tags }: { tags: Resource<TagList> }) {
   return (
     <>
-      <SectionLabel>{strings.explore.popularTags}</SectionLabel>
+      <SectionHeader title={strings.explore.popularTags} hint={strings.explore.followHint} />
       <TagResults
         tags={tags}
         emptyState={

@@ -3,7 +3,7 @@ import { strings } from '../../i18n/tr'
 import type { PerspectiveAnalysis } from '../../lib/api/schema'
 import { ArticleListItem } from '../ArticleListItem'
 import { RowList } from '../RowList'
-import { SectionLabel } from '../SectionLabel'
+import { SectionHeader } from '../SectionHeader'
 import { Text } from '../Text'
 import { BalanceCard } from './BalanceCard'
 import { BucketSharesCard } from './BucketSharesCard'
@@ -23,10 +23,10 @@ export function ReadingAnalysis({ analysis, openCount }: ReadingAnalysisProps) {
       <CategoryShares categories={analysis.categories} />
       {analysis.suggestions.length > 0 && (
         <>
-          <SectionLabel>{strings.perspective.suggestionsTitle}</SectionLabel>
-          <Text variant="caption" color="textSecondary" style={styles.hint}>
-            {strings.perspective.suggestionsHint}
-          </Text>
+          <SectionHeader
+            title={strings.perspective.suggestionsTitle}
+            hint={strings.perspective.suggestionsHint}
+          />
           <RowList>
             {analysis.suggestions.map((article) => (
               <ArticleListItem key={article.id} storyId={article.storyId} article={article} />
@@ -42,6 +42,5 @@ export function ReadingAnalysis({ analysis, openCount }: ReadingAnalysisProps) {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  hint: { marginTop: -spacing.sm },
   method: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
 }))
