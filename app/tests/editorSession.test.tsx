@@ -176,7 +176,7 @@ describe('after a 403', () => {
   test('the whole console closes with a message', () => {
     expect(screen.getByRole('heading', { name: 'Ayarlar' })).toBeVisible()
     expect(
-      screen.getByText('Hesabının editör yetkisi olmadığı için editör bölümü kapatıldı.'),
+      screen.getByText('Hesabının editör yetkisi olmadığı için editör paneli kapatıldı.'),
     ).toBeOnTheScreen()
   })
 

@@ -29,7 +29,7 @@ test('shows the balance as a sentence and as an index', async () => {
   await renderPerspective(buildPerspective({ balance: 'centreLeft', balanceIndex: -0.75 }))
 
   expect(screen.getByText('Okumaların merkez-sola yakın görünüyor')).toBeVisible()
-  expect(screen.getByRole('img', { name: /^Denge endeksi -0,75/ })).toBeVisible()
+  expect(screen.getByRole('img', { name: /^Denge endeksi −0,75/ })).toBeVisible()
 })
 
 test('shows no scale when every opened source is unrated', async () => {
@@ -107,7 +107,7 @@ test('keeps the analysis below an error after a failed pull to refresh', async (
 
   await pullToRefresh('resource-scroll-view')
 
-  expect(screen.getByText(/^Şu an hizmet veremiyoruz/)).toBeVisible()
+  expect(screen.getByText(/^Sunucumuzda geçici bir aksaklık var/)).toBeVisible()
   expect(screen.getByText('Okumaların dengeli görünüyor')).toBeVisible()
 })
 

@@ -25,7 +25,8 @@ describe('coverage', () => {
   test('credits the summary to its source', async () => {
     await renderStory({ summary: 'Seferler artıyor.', summarySourceName: 'Kıyı Postası' })
 
-    expect(screen.getByText('Seferler artıyor. — Kıyı Postası')).toBeVisible()
+    expect(screen.getByText('Seferler artıyor.')).toBeVisible()
+    expect(screen.getByText('— Kıyı Postası')).toBeVisible()
   })
 
   test('shows the chart together with the disclaimer', async () => {
@@ -38,7 +39,7 @@ describe('coverage', () => {
   test('counts the unrated sources that the chart leaves out', async () => {
     await renderStory({ sourceCount: 5, leftCount: 1, centreCount: 1, rightCount: 1 })
 
-    expect(screen.getByText('Değerlendirilmemiş 2 kaynak grafiğe dahil değil.')).toBeVisible()
+    expect(screen.getByText('Değerlendirilmemiş 2 kaynak çubuğa dahil değil.')).toBeVisible()
   })
 
   test('explains only the bucket that has no title', async () => {

@@ -38,16 +38,20 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
   )
 }
 
-export function OfflineBanner({ updatedAt }: { updatedAt?: Timestamp | null }) {
+interface OfflineBannerProps {
+  updatedAt?: Timestamp | null
+  /** Shown when there is no `updatedAt`. */
+  message?: string
+}
+
+export function OfflineBanner({ updatedAt, message }: OfflineBannerProps) {
   const now = useNow()
   return (
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
       title={strings.states.offline}
-      message={
-        updatedAt ? strings.states.lastUpdated(formatRelativeTime(updatedAt, now)) : undefined
-      }
+      message={updatedAt ? strings.states.lastUpdated(formatRelativeTime(updatedAt, now)) : message}
     />
   )
 }

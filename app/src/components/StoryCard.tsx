@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useWindowDimensions, View, type AccessibilityProps } from 'react-native'
 import { strings } from '../i18n/tr'
 import type { StoryCard as Story } from '../lib/api/schema'
+import { isLongHeadline } from '../lib/headline'
 import { formatRelativeTime } from '../lib/time'
 import { useNow } from '../lib/useNow'
 import { Card } from './Card'
@@ -80,7 +81,7 @@ export function StoryCard({
             <View style={styles.texts}>
               <StoryMetadata story={story} />
               <Text
-                variant={isLarge ? 'headline' : 'cardTitle'}
+                variant={isLarge && !isLongHeadline(story.headline) ? 'headline' : 'cardTitle'}
                 color={read ? 'textSecondary' : 'textPrimary'}
                 numberOfLines={Math.ceil(5 * fontScale)}
               >

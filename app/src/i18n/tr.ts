@@ -82,7 +82,7 @@ export const strings = {
     tag_limit_reached: 'En fazla 100 etiket takip edebilirsin. Önce birkaçını bırak.',
     body_too_large: 'Gönderdiğin içerik çok uzun. Kısaltıp tekrar dene.',
     rate_limited: 'Çok fazla deneme yapıldı. Biraz bekleyip tekrar dene.',
-    database_unavailable: 'Şu an hizmet veremiyoruz. Birazdan tekrar dene.',
+    database_unavailable: 'Sunucumuzda geçici bir aksaklık var.',
     internal_error: 'Bizden kaynaklanan bir sorun oluştu. Birazdan tekrar dene.',
   },
 
@@ -178,7 +178,7 @@ export const strings = {
   story: {
     summaryCredit: (sourceName: string) => `— ${sourceName}`,
     chartTitle: 'Kaynak dağılımı',
-    unratedSources: (count: number) => `Değerlendirilmemiş ${count} kaynak grafiğe dahil değil.`,
+    unratedSources: (count: number) => `Değerlendirilmemiş ${count} kaynak çubuğa dahil değil.`,
     comparisonTitle: 'Kim nasıl yazdı?',
     emptyBucket: {
       left: 'İzlediğimiz sol kaynaklarda bu haberle eşleşen bir başlık bulamadık.',
@@ -202,7 +202,7 @@ export const strings = {
     scaleLabel: (position: string) => `Beş basamaklı ölçekteki yeri: ${position}`,
     noteTitle: 'Neden bu eğilim?',
     unratedNoteTitle: 'Bu kaynak hakkında',
-    unrated: 'Bu kaynağın eğilimi değerlendirilmedi; haberleri listelenir ama grafiğe katılmaz.',
+    unrated: 'Bu kaynağın eğilimi değerlendirilmedi; yazıları listelenir ama çubukta sayılmaz.',
     noNote: 'Bu kaynak için henüz bir açıklama yazılmadı.',
     noteOffline: 'Açıklamayı görmek için bağlantı gerekiyor.',
     updatedAt: (date: string) => `Son güncelleme: ${date}`,
@@ -215,13 +215,14 @@ export const strings = {
     browserFailed: 'Tarayıcı açılamadı.',
     goBack: 'Geri dön',
     offlineTitle: 'Bu haber için bağlantı gerekiyor',
-    offlineMessage: 'Haberin tamamı kaynağın sitesinde. Bağlantın gelince kendiliğinden açılacak.',
+    offlineMessage: 'Tam metin kaynağın sitesinde. Bağlantın gelir gelmez açılacak.',
     failedTitle: 'Bu haber açılamıyor',
     failedMessage: 'Kaynağın sitesi yanıt vermiyor ya da sayfa kaldırılmış olabilir.',
   },
 
   library: {
     segmentsLabel: 'Kitaplık bölümleri',
+    offline: 'Kitaplığını kullanabilirsin',
     saved: {
       title: 'Kaydedilenler',
       swipeHint: 'Çıkarmak için sola kaydır',
@@ -254,17 +255,17 @@ export const strings = {
     },
     balanced: 'Dengeli',
     balanceIndex: (index: string) => `Denge endeksi ${index}`,
-    scaleLabel: (index: string) => `Denge endeksi ${index}; -2 sol, +2 sağ`,
+    scaleLabel: (index: string) => `Denge endeksi ${index}; −2 sol, +2 sağ`,
     opens: 'okuma',
     donutLabel: (openCount: number, shares: string) => `${openCount} okuma: ${shares}`,
     categoriesTitle: 'Konulara göre',
     suggestionsTitle: 'Bir de buradan bak',
     suggestionsHint: 'Baktığın haberleri, en az okuduğun taraf böyle yazdı.',
-    method: 'Analiz, kaynağında açtığın haberlere dayanır; görüşünü değil, okuduklarını yansıtır.',
+    method: 'Analiz, açtığın yazılara dayanır; görüşünü değil, okuduklarını yansıtır.',
     threshold: {
       title: 'Analizini görmek için birkaç haber daha oku.',
       message: (remainingCount: number) =>
-        `${remainingCount} okuma kaldı. Kaynağında açtığın her haber bir okuma sayılır.`,
+        `${remainingCount} okuma kaldı. Bir haberin içinden açtığın her yazı bir okuma sayılır.`,
       progressLabel: (openCount: number, requiredCount: number) =>
         `${requiredCount} okumadan ${openCount} tanesi tamamlandı`,
     },
@@ -335,7 +336,7 @@ export const strings = {
 
   quietHours: {
     title: 'Sessiz saatler',
-    description: 'Her gün bu saatler arasında bildirim göndermeyiz, sonrası için de biriktirmeyiz.',
+    description: 'Bu saatlerde bildirim almazsın; kaçırdıkların sonradan da gelmez.',
     turnOff: 'Sessiz saatleri kapat',
     start: 'Başlangıç',
     end: 'Bitiş',
@@ -360,25 +361,25 @@ export const strings = {
   method: {
     ratings: 'Eğilimler nasıl belirlenir?',
     scale: {
-      title: 'Haberi değil, kaynağı değerlendiririz',
+      title: 'Yazıyı değil, kaynağı değerlendiririz',
       text: 'Bir kaynağın genel yayın çizgisi, soldan sağa beş basamaklı bir ölçeğe yerleşir. Soldaki iki basamak Sol, ortadaki Merkez, sağdaki iki basamak Sağ olarak görünür.',
     },
     origin: {
-      title: 'İlk değerler bir modelden gelir',
+      title: 'İlk değerleri yapay zekâ verdi',
       text: 'Başlangıç değerlerini, kaynaklar hakkındaki kamuya açık tanımlara bakarak bir yapay zekâ modeli verdi. Bunları güncel tutmak ve düzeltmek editörlerin işi. Bir kaynağa dokunarak notunu ve son güncellenme tarihini görebilirsin.',
     },
     limits: {
       title: 'Eğilim, doğruluk puanı değildir',
-      text: 'Merkezde olmak tarafsız ya da haklı olmak demek değil. Tek bir eksen Türkiye’deki her görüş ayrılığını anlatamaz; bir haber de kaynağının çizgisinden ayrılabilir.',
+      text: 'Merkezde olmak tarafsız ya da haklı olmak demek değil. Tek bir eksen Türkiye’deki her görüş ayrılığını anlatamaz; bir yazı da kaynağının çizgisinden ayrılabilir.',
     },
     grouping: 'Haberler nasıl gruplanır?',
     matching: {
       title: 'Aynı olay, tek başlık',
-      text: 'Kaynakların RSS akışlarını birkaç dakikada bir okuruz. Başlığı, özeti ve zamanı birbirine yakın yazılar otomatik olarak eşleşir. Bir haber, en az iki kaynak yazdığında listelere girer.',
+      text: 'Kaynakların RSS akışlarını birkaç dakikada bir okuruz. Başlığı, özeti ve zamanı birbirine yakın yazılar otomatik olarak tek haberde toplanır. Bir haber, en az iki kaynak yazdığında listelere girer.',
     },
     headline: {
       title: 'Başlığı eğilime göre seçmeyiz',
-      text: 'Kaynakların başlıkları arasından en sade ve diğerlerine en yakın olanı alırız. Özet, adı yanında yazan kaynağa aittir.',
+      text: 'Kaynakların başlıkları arasından en sade ve diğerlerine en yakın olanı alırız. Özetin hangi kaynaktan alındığı hemen altında yazar.',
     },
     counting: {
       title: 'Her kaynak bir kez sayılır',
@@ -498,11 +499,11 @@ export const strings = {
     stories: 'Haberler',
     sources: 'Kaynaklar',
     signOut: 'Oturumu kapat',
-    signOutTitle: 'Oturum kapatılsın mı?',
-    signOutMessage: 'Editör bölümüne dönmek için yeniden giriş yapman gerekir.',
+    signOutTitle: 'Çıkış yapılsın mı?',
+    signOutMessage: 'Editör paneline dönmek için yeniden giriş yapman gerekir.',
     signOutConfirm: 'Çıkış yap',
     draftRestored: 'Kaydedilmemiş değişikliklerin geri yüklendi',
-    forbidden: 'Hesabının editör yetkisi olmadığı için editör bölümü kapatıldı.',
+    forbidden: 'Hesabının editör yetkisi olmadığı için editör paneli kapatıldı.',
   },
 
   editorSources: {
@@ -603,7 +604,7 @@ export const strings = {
     refresh: 'Yenile',
     noMatchTitle: 'Eşleşen haber yok',
     noMatchMessage: 'Başka bir sözcükle aramayı dene.',
-    showAll: 'Aramadan çık',
+    showAll: 'Aramayı sıfırla',
   },
 
   storyForm: {
@@ -650,7 +651,7 @@ export const strings = {
   },
 
   markImportant: {
-    title: 'Önemli olarak işaretlensin mi?',
+    title: 'Önemli olarak işaretlensin\u00A0mi?',
     alreadyImportantTitle: 'Bu haber önemli olarak işaretli',
     dismiss: 'Tamam',
     audience: (deviceCount: string) =>

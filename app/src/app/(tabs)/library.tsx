@@ -28,7 +28,7 @@ export default function LibraryScreen() {
           value={segment}
           onChange={setSegment}
         />
-        {isOffline && <OfflineBanner />}
+        {isOffline && <OfflineBanner message={strings.library.offline} />}
       </Toolbar>
       {segment === 'saved' ? <SavedList /> : <RecentList />}
     </Screen>

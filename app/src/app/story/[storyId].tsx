@@ -6,9 +6,9 @@ import { SourceDistributionCard } from '../../components/story/SourceDistributio
 import { StoryActions } from '../../components/story/StoryActions'
 import { StoryFallback } from '../../components/story/StoryFallback'
 import { StoryLayout } from '../../components/story/StoryLayout'
-import { StorySummary } from '../../components/story/StorySummary'
 import { StoryTags } from '../../components/story/StoryTags'
 import { TitleComparison } from '../../components/story/TitleComparison'
+import { StorySummary } from '../../components/StorySummary'
 import { strings } from '../../i18n/tr'
 import { useStory } from '../../store/storyHooks'
 

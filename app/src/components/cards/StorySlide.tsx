@@ -2,12 +2,14 @@ import { makeStyles } from '@rneui/themed'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { StoryCard } from '../../lib/api/schema'
+import { isLongHeadline } from '../../lib/headline'
 import { useIsCompactHeight } from '../../lib/useIsCompactHeight'
 import { selectIsStoryRead } from '../../store/historySlice'
 import { useAppSelector } from '../../store/hooks'
 import { LeaningBar } from '../LeaningBar'
 import { StoryImage } from '../StoryImage'
 import { StoryMetadata } from '../StoryMetadata'
+import { StorySummary } from '../StorySummary'
 import { Text } from '../Text'
 import { SlideContainer } from './SlideContainer'
 import { SlideScrim } from './SlideScrim'
@@ -15,9 +17,25 @@ import { SlideScrim } from './SlideScrim'
 // A slide cannot scroll, so its longer texts scale less. The Story screen shows them in full.
 const MAX_FONT_SCALE = 1.3
 
+const REGULAR_LAYOUT = {
+  iconSize: 88,
+  headlineVariant: 'display',
+  longHeadlineVariant: 'headline',
+  headlineLineCount: 6,
+  summaryLineCount: 4,
+} as const
+
+const COMPACT_LAYOUT = {
+  iconSize: 56,
+  headlineVariant: 'headline',
+  longHeadlineVariant: 'cardTitle',
+  headlineLineCount: 5,
+  summaryLineCount: 2,
+} as const
+
 export const StorySlide = memo(function StorySlide({ story }: { story: StoryCard }) {
   const styles = useStyles()
-  const isCompact = useIsCompactHeight()
+  const layout = useIsCompactHeight() ? COMPACT_LAYOUT : REGULAR_LAYOUT
   const isRead = useAppSelector((state) => selectIsStoryRead(state, story.id))
   return (
     <SlideContainer>
@@ -25,7 +43,7 @@ export const StorySlide = memo(function StorySlide({ story }: { story: StoryCard
         <StoryImage
           imageUrl={story.imageUrl}
           category={story.category}
-          iconSize={isCompact ? 56 : 88}
+          iconSize={layout.iconSize}
           style={StyleSheet.absoluteFill}
         />
         <SlideScrim />
@@ -33,44 +51,28 @@ export const StorySlide = memo(function StorySlide({ story }: { story: StoryCard
       <View style={styles.body}>
         <StoryMetadata story={story} />
         <Text
-          variant={isCompact ? 'headline' : 'display'}
+          variant={
+            isLongHeadline(story.headline) ? layout.longHeadlineVariant : layout.headlineVariant
+          }
           color={isRead ? 'textSecondary' : 'textPrimary'}
           role="heading"
-          numberOfLines={isCompact ? 4 : 6}
+          numberOfLines={layout.headlineLineCount}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {story.headline}
         </Text>
-        {story.summary ? (
-          <Text
-            color="textSecondary"
-            numberOfLines={isCompact ? 2 : 4}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {story.summarySourceName ? (
-              <Text
-                variant="rowTitle"
-                color="textSecondary"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.credit}
-              >
-                {`${story.summarySourceName}: `}
-              </Text>
-            ) : null}
-            {story.summary}
-          </Text>
-        ) : null}
-        <View style={styles.chart}>
-          <LeaningBar counts={story} sourceCount={story.sourceCount} />
-        </View>
+        <StorySummary
+          story={story}
+          numberOfLines={layout.summaryLineCount}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        />
+        <LeaningBar counts={story} sourceCount={story.sourceCount} />
       </View>
     </SlideContainer>
   )
 })
 
-const useStyles = makeStyles(({ spacing, typography }) => ({
+const useStyles = makeStyles(({ spacing }) => ({
   image: { flex: 1 },
   body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  credit: { lineHeight: typography.body.lineHeight },
-  chart: { marginTop: spacing.sm },
 }))

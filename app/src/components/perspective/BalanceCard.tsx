@@ -2,6 +2,7 @@ import { makeStyles } from '@rneui/themed'
 import { View } from 'react-native'
 import { strings } from '../../i18n/tr'
 import type { PerspectiveAnalysis } from '../../lib/api/schema'
+import { formatSignedNumber } from '../../lib/format'
 import { Card } from '../Card'
 import { HeadingRow } from '../HeadingRow'
 import { LeaningDisclaimer } from '../LeaningDisclaimer'
@@ -13,8 +14,6 @@ const MAX_INDEX = 2
 const MAX_BALANCED_INDEX = 0.5
 const MARKER_SIZE = 22
 
-const indexFormat = new Intl.NumberFormat('tr-TR', { maximumFractionDigits: 2 })
-
 export function BalanceCard({ analysis }: { analysis: PerspectiveAnalysis }) {
   const { balance, balanceIndex } = analysis
   return (
@@ -23,7 +22,7 @@ export function BalanceCard({ analysis }: { analysis: PerspectiveAnalysis }) {
         <SectionLabel spaced={false}>{strings.perspective.period}</SectionLabel>
         {balanceIndex !== null && (
           <Text variant="caption" color="textSecondary" aria-hidden>
-            {strings.perspective.balanceIndex(indexFormat.format(balanceIndex))}
+            {strings.perspective.balanceIndex(formatSignedNumber(balanceIndex))}
           </Text>
         )}
       </HeadingRow>
@@ -41,7 +40,7 @@ function BalanceScale({ balanceIndex }: { balanceIndex: number }) {
     <View
       accessible
       role="img"
-      aria-label={strings.perspective.scaleLabel(indexFormat.format(balanceIndex))}
+      aria-label={strings.perspective.scaleLabel(formatSignedNumber(balanceIndex))}
     >
       <View style={styles.track}>
         <View style={[styles.range, styles.leftRange]} />
