@@ -15,7 +15,16 @@ interface RecordedPush {
   storyId: string
 }
 
-/** Polls the dev server's recorded sends. Registering always grants the permission. */
+function isBlockedByBrowser(): boolean {
+  // An insecure origin reports 'denied' whatever its settings.
+  if (!('Notification' in globalThis) || !globalThis.isSecureContext) return false
+  return globalThis.Notification.permission === 'denied'
+}
+
+/**
+ * Polls the dev server's recorded sends. Registering grants the permission, unless the browser's
+ * site settings block notifications.
+ */
 export function startFakePushGateway(
   apiBaseUrl: string,
   showNotification: (notification: Notification) => void,
@@ -49,9 +58,11 @@ export function startFakePushGateway(
 
   return {
     async getPermissionStatus() {
+      if (isBlockedByBrowser()) return 'denied'
       return (await AsyncStorage.getItem(DEVICE_ID_KEY)) ? 'granted' : 'undetermined'
     },
     async register() {
+      if (isBlockedByBrowser()) return null
       const deviceId = (await AsyncStorage.getItem(DEVICE_ID_KEY)) ?? `android:dev-${nanoid()}`
       await AsyncStorage.setItem(DEVICE_ID_KEY, deviceId)
       return deviceId
