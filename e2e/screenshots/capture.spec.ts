@@ -1,10 +1,10 @@
-import type { Page } from '@playwright/test'
 import path from 'node:path'
 import { test } from './fixtures'
 import { editorStates } from './states/editor'
 import { listStates } from './states/lists'
 import { settingsStates } from './states/settings'
 import { storyStates } from './states/story'
+import { waitForRendering } from './steps'
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots')
 const STATES = { ...listStates, ...storyStates, ...settingsStates, ...editorStates }
@@ -16,18 +16,17 @@ const VIEWPORTS = [
 
 test.use({ expectedNetworkError: /net::ERR_INTERNET_DISCONNECTED|status of (401|404|409|503)/ })
 
-// Playwright resets a reused context's storage and routes, but not its connectivity.
-test.beforeEach(({ context }) => context.setOffline(false))
+for (const [name, state] of Object.entries(STATES)) {
+  const { steps, scrollToSubject } = Array.isArray(state) ? { steps: state } : state
 
-for (const [name, steps] of Object.entries(STATES)) {
   test(name, async ({ page, apiUrl }) => {
     for (const step of steps) await step(page, apiUrl)
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport)
+      await waitForRendering(page)
+      await scrollToSubject?.(page, apiUrl)
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme })
-        await waitForRendering(page)
-        await steps.at(-1)?.(page, apiUrl)
         await waitForRendering(page)
         await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.${viewport.width}.png`),
@@ -35,16 +34,5 @@ for (const [name, steps] of Object.entries(STATES)) {
         })
       }
     }
-  })
-}
-
-/** Waits for a frame, the work that it causes, and every font and image. */
-async function waitForRendering(page: Page): Promise<void> {
-  await page.evaluate(async () => {
-    await new Promise((resolve) => requestAnimationFrame(resolve))
-    await new Promise((resolve) => requestIdleCallback(resolve))
-    await document.fonts.ready
-    for (const image of document.images) image.loading = 'eager'
-    await Promise.allSettled([...document.images].map((image) => image.decode()))
   })
 }

@@ -8,7 +8,5 @@ export default defineConfig(buildBaseConfig({ apiPort: 8112, appPort: 8113 }), {
   use: {
     deviceScaleFactor: 2,
     contextOptions: { reducedMotion: 'reduce' },
-    // Chromium opens a window for each new context, which is slow.
-    reuseContext: true,
   },
 })

@@ -1,10 +1,18 @@
 import { expect, type Page, type Route } from '@playwright/test'
 import { getButton, getStoryCards, getTab } from '../support/locators'
 
+const RENDER_FRAME_COUNT = 5
+
 export type Step = (page: Page, apiUrl: string) => Promise<unknown>
 
-/** The steps that reach each state. The last step runs again before every screenshot. */
-export type States = Record<string, Step[]>
+interface ScrolledState {
+  steps: Step[]
+  /** Runs at each viewport size, because resizing moves the subject. */
+  scrollToSubject: Step
+}
+
+/** The steps that reach each state, by the state's name. */
+export type States = Record<string, Step[] | ScrolledState>
 
 /** An API path, or a pattern for the path and query. */
 type Endpoint = string | RegExp
@@ -57,7 +65,23 @@ export const expectProgressBar: Step = (page) => expect(page.getByRole('progress
 export const scrollToSkeleton: Step = (page) =>
   page.getByRole('progressbar').evaluate((element) => element.scrollIntoView({ block: 'nearest' }))
 
-export const disconnectDevice: Step = (page) => page.context().setOffline(true)
+/**
+ * Waits for every font and image, and for the frames in which the app measures and renders again.
+ * Chromium can withhold requestIdleCallback from a page that draws nothing, so it is not used.
+ */
+export async function waitForRendering(page: Page): Promise<void> {
+  await page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame)
+    await document.fonts.ready
+    for (const image of document.images) image.loading = 'eager'
+    await Promise.allSettled([...document.images].map((image) => image.decode()))
+  }, RENDER_FRAME_COUNT)
+}
+
+export const disconnectDevice: Step = async (page) => {
+  await waitForRendering(page)
+  await page.context().setOffline(true)
+}
 
 function interceptRequests(endpoint: Endpoint, handleRoute: (route: Route) => unknown): Step {
   const matchesEndpoint = ({ pathname, search }: URL) =>
@@ -94,8 +118,14 @@ export function editResponse<Body>(endpoint: Endpoint, editBody: (body: Body) =>
 export function buildLoadStates(name: string, endpoint: Endpoint, ...openSteps: Step[]): States {
   const abortRequests = interceptRequests(endpoint, (route) => route.abort('internetdisconnected'))
   return {
-    [`${name}-loading`]: [stallRequests(endpoint), ...openSteps, scrollToSkeleton],
-    [`${name}-error`]: [failRequests(endpoint), ...openSteps, scrollToText('hizmet veremiyoruz')],
-    [`${name}-offline`]: [abortRequests, ...openSteps, scrollToText('Bağlantı kurulamadı')],
+    [`${name}-loading`]: [stallRequests(endpoint), ...openSteps, expectProgressBar],
+    [`${name}-error`]: {
+      steps: [failRequests(endpoint), ...openSteps],
+      scrollToSubject: scrollToText('geçici bir aksaklık'),
+    },
+    [`${name}-offline`]: {
+      steps: [abortRequests, ...openSteps],
+      scrollToSubject: scrollToText('Bağlantı kurulamadı'),
+    },
   }
 }

@@ -145,8 +145,14 @@ export const editorStates: States = {
   ],
   'editor-sources-failing': [failFirstSource, ...openSources, expectText('yanıt vermiyor')],
   'editor-source-form': [...openSource, expectText('Kaynak etkin')],
-  'editor-source-form-end': [...openSource, scrollToText('Eğilim notu')],
-  'editor-source-form-failing': [failFirstSource, ...openSource, scrollToText('20 saniye')],
+  'editor-source-form-end': {
+    steps: [...openSource],
+    scrollToSubject: scrollToText('Eğilim notu'),
+  },
+  'editor-source-form-failing': {
+    steps: [failFirstSource, ...openSource],
+    scrollToSubject: scrollToText('20 saniye'),
+  },
   'editor-source-form-busy': [
     stallRequests(/^\/sources\//),
     ...openSource,
@@ -157,7 +163,7 @@ export const editorStates: States = {
     failRequests(/^\/sources\//),
     ...openSource,
     pressSave,
-    expectText('hizmet veremiyoruz'),
+    expectText('geçici bir aksaklık'),
   ],
   'editor-source-form-duplicate': [
     ...openSource,

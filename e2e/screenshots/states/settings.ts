@@ -14,6 +14,8 @@ import {
 } from '../steps'
 
 const clearStorage: Step = (page) => page.addInitScript(() => localStorage.clear())
+// Chromium denies every permission that is not granted.
+const denyNotifications: Step = (page) => page.context().grantPermissions([])
 const openOnboarding = [clearStorage, openPath('/')]
 const chooseInterests = ['Gündem', 'Ekonomi', 'Bilim'].map((name) => pressOption('checkbox', name))
 const openLeaningsStep = [
@@ -41,7 +43,12 @@ export const settingsStates: States = {
   ],
 
   settings: [openPath('/settings'), expectText('Sistem')],
-  'settings-end': [openPath('/settings'), scrollToText('Sürüm')],
+  'settings-end': { steps: [openPath('/settings')], scrollToSubject: scrollToText('Sürüm') },
+  'settings-notifications-denied': [
+    denyNotifications,
+    openPath('/settings'),
+    expectText('Sistem ayarlarından etkinleştir'),
+  ],
   'settings-quiet-hours': [...openQuietHours, expectText('Başlangıç')],
   'settings-quiet-hours-invalid': [
     ...openQuietHours,
@@ -72,7 +79,10 @@ export const settingsStates: States = {
   ],
   'settings-tags-empty': [openPath('/settings/tags'), expectText('takip etmiyorsun')],
   privacy: [openPath('/settings/privacy'), expectText('Kim olduğunu sormuyoruz')],
-  'privacy-end': [openPath('/settings/privacy'), scrollToText('E-posta gönder')],
+  'privacy-end': {
+    steps: [openPath('/settings/privacy')],
+    scrollToSubject: scrollToText('E-posta gönder'),
+  },
 
   sources: [openPath('/sources'), expectText('kaynağı izliyoruz')],
   ...buildLoadStates('sources', '/sources', openPath('/sources')),

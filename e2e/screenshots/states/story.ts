@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
-import type { StoryDetail } from '../../../app/src/lib/api/schema'
+import { randomUUID } from 'node:crypto'
+import type { StoryDetail, StoryPage } from '../../../app/src/lib/api/schema'
 import { swipeScreen } from '../../support/gestures'
 import { getButton } from '../../support/locators'
 import { navigateBack } from '../../support/readerActions'
@@ -27,6 +28,7 @@ import { FERRY_HEADLINE, INTEREST_RATE_HEADLINE, LONG_HEADLINE } from './samples
 
 const STORY = /^\/stories\//
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000'
+const MAX_SAVED_STORY_COUNT = 500
 const ARTICLE_LABEL = /, (Sol|Merkez|Sağ), /
 
 const openStoryCard = [openPath('/'), pressStoryCard(FERRY_HEADLINE)]
@@ -56,6 +58,18 @@ const openRecent = [
 const swipeLeft: Step = (page) => swipeScreen(page, { x: 330, y: 260 }, { x: 60, y: 260 })
 const expectArticlePage: Step = (page) =>
   expect(page.frameLocator('iframe').locator('h1')).toBeVisible()
+
+/** Fills the saved list with copies of the feed's stories. */
+const stubFullSavedList: Step = async (page, apiUrl) => {
+  const feedResponse = page.waitForResponse(/\/feed\?/)
+  await page.goto('/')
+  const { items: stories }: StoryPage = await (await feedResponse).json()
+  const items = Array.from({ length: MAX_SAVED_STORY_COUNT }, (_, index) => ({
+    story: { ...stories[index % stories.length], id: randomUUID() },
+    savedAt: new Date(),
+  }))
+  await stubResponse('/saved', { items })(page, apiUrl)
+}
 
 function editStory(changes: Partial<StoryDetail>): Step {
   return editResponse<StoryDetail>(STORY, (story) => ({ ...story, ...changes }))
@@ -92,20 +106,22 @@ export const storyStates: States = {
   ...buildLoadStates('story', STORY, openUnknownStory),
   'story-missing': [openUnknownStory, expectText('Bu haberi bulamadık')],
   'page-missing': [openPath('/unknown'), expectText('Akışa göz at')],
-  'story-tags': [
-    ...openStory,
-    pressOption('checkbox', 'Ulaşım'),
-    scrollToText('ETİKETLERİ TAKİP ET'),
-  ],
-  'story-articles': [...openStory, scrollToText('MERKEZ · ')],
-  'story-articles-loading': [stallRequests(STORY), ...openStoryCard, scrollToSkeleton],
+  'story-tags': {
+    steps: [...openStory, pressOption('checkbox', 'Ulaşım')],
+    scrollToSubject: scrollToText('ETİKETLERİ TAKİP ET'),
+  },
+  'story-articles': { steps: [...openStory], scrollToSubject: scrollToText('MERKEZ · ') },
+  'story-articles-loading': {
+    steps: [stallRequests(STORY), ...openStoryCard],
+    scrollToSubject: scrollToSkeleton,
+  },
   'story-cached-error': [failRequests(STORY), ...openStoryCard, expectText('Tekrar dene')],
   'story-cached-offline': [...openStory, disconnectDevice, expectText('Son güncelleme')],
-  'story-empty-bucket': [
-    openPath('/category/politics'),
-    pressStoryCard('Sağ 0'),
-    scrollToText('İzlediğimiz sağ'),
-  ],
+  'story-empty-bucket': {
+    steps: [openPath('/category/politics'), pressStoryCard('Sağ 0')],
+    scrollToSubject: scrollToText('İzlediğimiz sağ'),
+  },
+  'story-merged': [editStory({ id: UNKNOWN_ID }), ...openStory, expectText('birleştirildi')],
   'story-archived': [editStory({ status: 'archived' }), ...openStory],
   'story-broken-image': [stubResponse(/illustrations/, 'not an image'), ...openStory],
   'story-no-image': [editStory({ imageUrl: null }), ...openStory],
@@ -137,6 +153,7 @@ export const storyStates: States = {
   'library-saved': openSaved,
   'library-saved-empty': [openPath('/library'), expectText('Henüz kaydın yok')],
   'library-saved-removed': [...openSaved, swipeLeft, expectText('Geri al')],
+  'library-saved-limit': [stubFullSavedList, openPath('/library'), expectText('bazılarını kaldır')],
   'library-offline': [...openSaved, disconnectDevice, expectText('Çevrimdışı')],
   'library-recent': openRecent,
   'library-recent-empty': [
@@ -152,7 +169,10 @@ export const storyStates: States = {
 
   perspective: [...openAnalysis, expectText('Denge endeksi')],
   ...buildLoadStates('perspective', '/perspective', openPath('/perspective')),
-  'perspective-suggestions': [...openAnalysis, scrollToText('en az okuduğun taraf')],
+  'perspective-suggestions': {
+    steps: [...openAnalysis],
+    scrollToSubject: scrollToText('en az okuduğun taraf'),
+  },
   'perspective-empty': [openPath('/perspective'), expectText('0/10')],
   'perspective-threshold': openThreshold,
   'perspective-cached-offline': [...openThreshold, disconnectDevice, expectText('Son güncelleme')],
