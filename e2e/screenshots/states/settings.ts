@@ -91,5 +91,5 @@ export const settingsStates: States = {
     openPath('/sources'),
     expectText('Henüz kaynak yok'),
   ],
-  'sources-method': [openPath('/sources'), pressTab('Yöntem'), expectText('Haberi değil')],
+  'sources-method': [openPath('/sources'), pressTab('Yöntem'), expectText('Yazıyı değil')],
 }
