@@ -162,7 +162,7 @@ describe('split', () => {
 
     await pressElement('button', 'Yeni habere taşı')
 
-    expect(screen.getByText(/^Sunucumuzda geçici bir aksaklık var/)).toBeVisible()
+    expect(screen.getByText(/^Sunucuda geçici bir sorun var/)).toBeVisible()
     expect(screen.getByRole('checkbox', { name: 'Başlık a, Örnek Gazete' })).toBeChecked()
   })
 

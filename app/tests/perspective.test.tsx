@@ -107,7 +107,7 @@ test('keeps the analysis below an error after a failed pull to refresh', async (
 
   await pullToRefresh('resource-scroll-view')
 
-  expect(screen.getByText(/^Sunucumuzda geçici bir aksaklık var/)).toBeVisible()
+  expect(screen.getByText(/^Sunucuda geçici bir sorun var/)).toBeVisible()
   expect(screen.getByText('Okumaların dengeli görünüyor')).toBeVisible()
 })
 

@@ -121,7 +121,7 @@ export function buildLoadStates(name: string, endpoint: Endpoint, ...openSteps: 
     [`${name}-loading`]: [stallRequests(endpoint), ...openSteps, expectProgressBar],
     [`${name}-error`]: {
       steps: [failRequests(endpoint), ...openSteps],
-      scrollToSubject: scrollToText('geçici bir aksaklık'),
+      scrollToSubject: scrollToText('geçici bir sorun'),
     },
     [`${name}-offline`]: {
       steps: [abortRequests, ...openSteps],

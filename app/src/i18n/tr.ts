@@ -82,7 +82,7 @@ export const strings = {
     tag_limit_reached: 'En fazla 100 etiket takip edebilirsin. Önce birkaçını bırak.',
     body_too_large: 'Gönderdiğin içerik çok uzun. Kısaltıp tekrar dene.',
     rate_limited: 'Çok fazla deneme yapıldı. Biraz bekleyip tekrar dene.',
-    database_unavailable: 'Sunucumuzda geçici bir aksaklık var.',
+    database_unavailable: 'Sunucuda geçici bir sorun var.',
     internal_error: 'Bizden kaynaklanan bir sorun oluştu. Birazdan tekrar dene.',
   },
 

@@ -163,7 +163,7 @@ export const editorStates: States = {
     failRequests(/^\/sources\//),
     ...openSource,
     pressSave,
-    expectText('geçici bir aksaklık'),
+    expectText('geçici bir sorun'),
   ],
   'editor-source-form-duplicate': [
     ...openSource,
