@@ -95,3 +95,9 @@ def test_majority_of_articles_outweighs_one_misfiled_article():
     ]
 
     assert classify_story(articles) is Category.SPORTS
+
+
+def test_foreign_politics_is_world_even_with_a_turkish_connection():
+    article = build_story_article("Norveç'te muhalefet partisi Türk kökenli milletvekilini seçti")
+
+    assert classify_story([article]) is Category.WORLD

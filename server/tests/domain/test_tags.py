@@ -230,3 +230,15 @@ def test_any_title_gives_valid_slugs(title):
     tags = extract_tags(build_two_sources(title), [])
 
     assert all(0 < len(tag.slug) <= 80 for tag in tags)
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        'Sinop\'ta kalabalık "Temiz Kıyı İstiyoruz" diyerek yürüdü',
+        "Sinop'ta Yerli Akıllı Sulama Modeli Damla tanıtıldı",
+        "Sinop'ta Kıyı Kentleri Başkanları buluştu",
+    ],
+)
+def test_slogan_or_description_is_not_a_tag(title):
+    assert extract_labels(build_two_sources(title)) == ["Sinop"]

@@ -24,6 +24,8 @@ TURKISH_OFFICIAL_PATTERN = re.compile(
     r"(Cumhurbaşkanı|Başkan|Bakan|Dışişleri|Mill[iî] Savunma|MSB|TBMM|İletişim Başkanı"
     r"|AKP|CHP|MHP|(AK|DEM|İYİ|YENİ|Yeni) Parti(li)?)\b"
 )
+# A title that opens with where the event happened, as in "Almanya'da".
+LOCATION_PATTERN = re.compile(r"([\w ]+)['’]n?[dt][ae] ")
 
 
 def _load_categories(vocabulary_name: str) -> dict[str, Category]:
@@ -96,6 +98,9 @@ def _find_category_replacements(
     if any(map(TURKISH_OFFICIAL_PATTERN.match, texts)):
         # What a Turkish official says or does about another country is politics.
         return {Category.WORLD: Category.POLITICS}
+    location = LOCATION_PATTERN.match(article.title)
+    if location and location[1] in FOREIGN_PLACES and "Türkiye" not in article.title:
+        return {Category.AGENDA: Category.WORLD, Category.POLITICS: Category.WORLD}
     is_domestic = not PROVINCES.keys().isdisjoint(keywords) or any("Türk" in text for text in texts)
     if not is_domestic and not FOREIGN_PLACES.keys().isdisjoint(keywords):
         # A crime, accident or disaster abroad is world news.

@@ -15,6 +15,7 @@ from yelpaze.domain.known_names import (
 from yelpaze.domain.name_segments import NAME_WORDS, Segment, WordRole, split_sequence
 
 MAX_NAME_WORD_COUNT = 5
+MAX_UNCLASSIFIED_WORD_COUNT = 3
 MIN_NAME_LENGTH = 3
 TRAILING_NAMES = (LABEL_BY_SPELLING.keys() - AMBIGUOUS_SPELLINGS) | NAME_WORDS["excluded_names"]
 
@@ -28,6 +29,7 @@ MISLEADING_NAME_PATTERN = re.compile(
     r" (?!Parti)\w[a-zçğıöşüâ]+ (Milletvekili|Büyükelçisi)"
     r"|(?<!Millet )(?<!İhracatçılar )Meclisi|Belediye Meclis|Meclis Üye"
 )
+QUOTATION_PATTERN = re.compile(r"(?<!\w)['\"‘“]\w.*?['\"’”](?!\w)")
 PLACE_NOUN_PATTERN = re.compile(r" (ilçesi|kenti|şehri|eyaleti|beldesi)")
 LOCATIVE_SUFFIX_PATTERN = re.compile(r"['’]n?[dt][ae](ki)?")
 ACRONYM_OR_BRAND_PATTERN = re.compile(r"^[^-]+[A-ZÇĞİÖŞÜ]|\d|spor$|bank$")
@@ -61,12 +63,22 @@ def find_names(text: str) -> frozenset[Name]:
     if not is_title_case(text):
         for match in matches:
             names.update(_parse_sequence(match[0], _has_entity_context(match)))
-    return frozenset(names)
+    return frozenset(name for name in names if not _is_slogan_or_description(name, text))
 
 
 def is_title_case(text: str) -> bool:
     """Return whether every word of `text` except particles is capitalised."""
     return not LOWERCASE_WORD_PATTERN.search(text)
+
+
+def _is_slogan_or_description(name: Name, text: str) -> bool:
+    """Capitals alone prove no name in a long phrase, or in a quotation that is all capitalised."""
+    if name.kind is not NameKind.UNCLASSIFIED or " " not in name.label:
+        return False
+    return len(name.label.split()) > MAX_UNCLASSIFIED_WORD_COUNT or any(
+        name.label in quotation and is_title_case(quotation)
+        for quotation in QUOTATION_PATTERN.findall(text)
+    )
 
 
 def _has_entity_context(match: re.Match[str]) -> bool:
