@@ -1,5 +1,7 @@
 // Starts the dev server and Expo together. Arguments are passed on to the dev server.
 import { concurrently } from 'concurrently'
+import { once } from 'node:events'
+import { createServer } from 'node:net'
 import { networkInterfaces } from 'node:os'
 
 const apiPort = process.env.PORT ?? '8000'
@@ -8,9 +10,18 @@ const lanInterface = Object.values(networkInterfaces())
   .flat()
   .find(({ family, internal }) => family === 'IPv4' && !internal)
 
+// Expo would ask for another port, but it gets no keyboard input here.
+try {
+  const probeServer = createServer().listen(appPort)
+  await once(probeServer, 'listening')
+  probeServer.close()
+} catch {
+  console.error(`Port ${appPort} is unavailable. Stop the process that uses it, or set APP_PORT.`)
+  process.exit(1)
+}
+
 console.log(`Browser preview:    http://localhost:${appPort}`)
 if (lanInterface) console.log(`Development build:  http://${lanInterface.address}:${appPort}`)
-console.log(`API:                http://localhost:${apiPort}\n`)
 
 const { result } = concurrently(
   [
