@@ -27,6 +27,15 @@ async function expectDarkScreen(page: Page, content: Locator) {
   expect(await measureDarkShare(page), `dark share of ${page.url()}`).toBeGreaterThan(0.8)
 }
 
+test('the theme follows the system by default', async ({ page, server }) => {
+  await server.createStory({ headline: 'Vapur seferleri iptal edildi' })
+  await page.emulateMedia({ colorScheme: 'dark' })
+
+  await completeOnboarding(page)
+
+  await expectDarkScreen(page, getStoryCards(page))
+})
+
 test('check 10: Dark mode override', async ({ page, server }) => {
   const headline = 'Vapur seferleri iptal edildi'
   const articles = buildArticles([-1, -1, -1, -1, -1, 0, 0, 0, 1, 1])

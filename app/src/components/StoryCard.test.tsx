@@ -1,8 +1,18 @@
-import { screen, within } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
+import { Image } from 'expo-image'
+import { Dimensions } from 'react-native'
 import { renderWithTheme } from '../../tests/renderWithTheme'
 import { buildStoryCard, getTimeMinutesAgo } from '../../tests/support/builders'
+import { CategoryArtwork } from './CategoryArtwork'
 import { IconButton } from './IconButton'
 import { StoryCard } from './StoryCard'
+
+function setFontScale(fontScale: number) {
+  const window = { width: 390, height: 844, scale: 3, fontScale }
+  jest.spyOn(Dimensions, 'get').mockReturnValue(window)
+}
+
+afterEach(() => jest.restoreAllMocks())
 
 test('the accessibility label states everything that the card shows', () => {
   const story = buildStoryCard({
@@ -46,4 +56,24 @@ test('the save button is not nested in the button that opens the story', () => {
 
   expect(screen.getByLabelText('Kaydet')).toBeOnTheScreen()
   expect(within(screen.getByLabelText(/Vapur/)).queryByLabelText('Kaydet')).toBeNull()
+})
+
+test('a broken image is replaced by the artwork of its category', () => {
+  const story = buildStoryCard({ category: 'sports', imageUrl: 'https://example.com/a.jpg' })
+  renderWithTheme(<StoryCard story={story} variant="large" />)
+
+  fireEvent(screen.UNSAFE_getByType(Image), 'error')
+
+  expect(screen.UNSAFE_getByType(CategoryArtwork).props.category).toBe('sports')
+})
+
+test.each([
+  [1, 1],
+  [2, 0],
+])('a compact card at font scale %d has %d thumbnails', (fontScale, expectedCount) => {
+  setFontScale(fontScale)
+
+  renderWithTheme(<StoryCard story={buildStoryCard({ imageUrl: 'https://example.com/a.jpg' })} />)
+
+  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(expectedCount)
 })
