@@ -1,4 +1,4 @@
-"""Runs a JSON Lines file of articles through the real pipeline, in a database of its own."""
+"""Ingests recorded articles as the worker would, into a separate database."""
 
 from collections import defaultdict
 from collections.abc import Sequence

@@ -32,7 +32,7 @@ def rank_articles(articles: Sequence[StoryArticle]) -> list[StoryArticle]:
 
 
 def choose_headline(articles: Sequence[StoryArticle]) -> str:
-    """Return the plainest title that is closest to the others. `articles` must not be empty."""
+    """Return the best title by centrality and style. `articles` must not be empty."""
     titles = [clean_title(article.title) for article in articles]
     centralities = _calculate_centralities(articles, list(map(extract_word_prefixes, titles)))
     story_text = "\n".join(titles + [article.summary or "" for article in articles])

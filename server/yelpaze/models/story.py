@@ -74,7 +74,7 @@ class Story(Base):
     feed_rank: Mapped[float] = mapped_column(default=0)
 
     important: Mapped[bool] = mapped_column(default=False)
-    # True once an editor has edited, merged, split or marked it; the worker then never merges it.
+    # Set by any editor action; excludes the story from automatic merges.
     is_curated: Mapped[bool] = mapped_column(default=False)
     is_headline_locked: Mapped[bool] = mapped_column(default=False)
     is_category_locked: Mapped[bool] = mapped_column(default=False)
