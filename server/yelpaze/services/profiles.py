@@ -15,6 +15,16 @@ from yelpaze.models.profile import MAX_FOLLOWED_TAG_COUNT
 
 SELECT_PROFILE = select(Profile).where(Profile.id == bindparam("profile_id"))
 LOCK_PROFILE = SELECT_PROFILE.with_for_update().execution_options(populate_existing=True)
+UPDATE_PROFILE = (
+    update(Profile)
+    .where(Profile.id == bindparam("profile_id"))
+    .returning(Profile)
+    .execution_options(synchronize_session=False, populate_existing=True)
+)
+# In id order, so that transactions that lock several profiles cannot deadlock.
+LOCK_PROFILES = select(Profile.id).order_by(Profile.id).with_for_update()
+IS_DEVICE_OWNER = Profile.push_device_id == bindparam("device_id")
+LOCK_OLD_AND_NEW_OWNER = LOCK_PROFILES.where(IS_DEVICE_OWNER | (Profile.id == bindparam("new_id")))
 LOCK_DEVICE_ID = select(
     func.pg_advisory_xact_lock(func.hashtextextended(bindparam("device_id"), 0))
 )
@@ -41,25 +51,18 @@ def create_profile(db_session: Session, role: Role) -> Profile:
 
 def lock_profile(db_session: Session, profile_id: UUID) -> Profile:
     """Serialise one reader's writes, and keep the profile from being deleted under them."""
-    profile = db_session.scalar(LOCK_PROFILE, {"profile_id": profile_id})
-    if profile is None:
-        raise YelpazeError(ErrorCode.UNAUTHORIZED, "The token's profile was deleted")
-    return profile
+    return _require_profile(db_session.scalar(LOCK_PROFILE, {"profile_id": profile_id}))
 
 
-def lock_profiles(db_session: Session, condition: ColumnElement[bool]) -> set[UUID]:
-    """Lock in id order, so that transactions that lock several profiles cannot deadlock."""
-    statement = select(Profile.id).where(condition).order_by(Profile.id).with_for_update()
-    return set(db_session.scalars(statement))
+def lock_profiles(db_session: Session, condition: ColumnElement[bool]) -> None:
+    db_session.execute(LOCK_PROFILES.where(condition))
 
 
 def update_profile(db_session: Session, profile_id: UUID, values: ProfileValues) -> Profile:
     if values.push_device_id is not None:
         _release_device_id(db_session, values.push_device_id, profile_id)
-    profile = lock_profile(db_session, profile_id)
-    for name, value in vars(values).items():
-        setattr(profile, name, value)
-    return profile
+    parameters = {"profile_id": profile_id, **vars(values)}
+    return _require_profile(db_session.scalar(UPDATE_PROFILE, parameters))
 
 
 def delete_profile(db_session: Session, profile: Profile) -> None:
@@ -93,9 +96,18 @@ def delete_device_ids(db_session: Session, device_ids: Collection[str]) -> None:
     db_session.execute(update(Profile).where(is_owner).values(push_device_id=None))
 
 
+def _require_profile(profile: Profile | None) -> Profile:
+    if profile is None:
+        raise YelpazeError(ErrorCode.UNAUTHORIZED, "The token's profile was deleted")
+    return profile
+
+
 def _release_device_id(db_session: Session, device_id: str, new_owner_id: UUID) -> None:
     """Take `device_id` from any other profile. The lock orders simultaneous claims of it."""
-    db_session.execute(LOCK_DEVICE_ID, {"device_id": device_id})
-    is_owner = Profile.push_device_id == device_id
-    if lock_profiles(db_session, is_owner | (Profile.id == new_owner_id)) != {new_owner_id}:
-        db_session.execute(update(Profile).where(is_owner).values(push_device_id=None))
+    connection = db_session.connection()
+    parameters = {"device_id": device_id}
+    connection.execute(LOCK_DEVICE_ID, parameters)
+    locked_ids = connection.scalars(LOCK_OLD_AND_NEW_OWNER, {**parameters, "new_id": new_owner_id})
+    if set(locked_ids) != {new_owner_id}:
+        statement = update(Profile).where(IS_DEVICE_OWNER).values(push_device_id=None)
+        connection.execute(statement, parameters)

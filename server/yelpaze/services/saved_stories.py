@@ -11,10 +11,11 @@ from yelpaze.errors import ErrorCode, YelpazeError
 from yelpaze.models import SavedStory, Story
 from yelpaze.services.profiles import lock_profile
 from yelpaze.services.stories import (
+    RESOLVED_ID,
     SELECT_STORY_CARDS,
     StoryCardRow,
+    build_story_not_found_error,
     load_story_cards,
-    resolve_story_id,
 )
 
 MAX_SAVED_STORY_COUNT = 500
@@ -28,8 +29,9 @@ LATEST_CHANGES = (
     .order_by(Story.resolved_id, SavedStory.changed_at.desc(), SavedStory.is_saved)
     .subquery()
 )
-IS_CHANGED_STORY = LATEST_CHANGES.c.resolved_id == bindparam("story_id")
+IS_CHANGED_STORY = LATEST_CHANGES.c.resolved_id == RESOLVED_ID
 SELECT_SAVED_STATE = select(
+    RESOLVED_ID.label("story_id"),
     func.max(LATEST_CHANGES.c.changed_at).filter(IS_CHANGED_STORY).label("changed_at"),
     func.bool_or(LATEST_CHANGES.c.is_saved).filter(IS_CHANGED_STORY).label("is_saved"),
     func.count().filter(LATEST_CHANGES.c.is_saved).label("saved_count"),
@@ -63,8 +65,11 @@ def set_story_saved(
 ) -> None:
     """Apply a save or an unsave, unless a change at or after `changed_at` is already stored."""
     lock_profile(db_session, profile_id)
-    key = {"profile_id": profile_id, "story_id": resolve_story_id(db_session, story_id)}
-    stored = db_session.execute(SELECT_SAVED_STATE, key).one()
+    connection = db_session.connection()
+    key = {"profile_id": profile_id, "story_id": story_id}
+    stored = connection.execute(SELECT_SAVED_STATE, key).one()
+    if stored.story_id is None:
+        raise build_story_not_found_error(story_id)
     if stored.changed_at is not None and stored.changed_at >= changed_at:
         return
     if is_saved and not stored.is_saved and stored.saved_count >= MAX_SAVED_STORY_COUNT:
@@ -73,7 +78,7 @@ def set_story_saved(
             f"A profile saves at most {MAX_SAVED_STORY_COUNT} stories",
         )
     values = {"is_saved": is_saved, "changed_at": changed_at, "received_at": now}
-    db_session.execute(UPSERT_CHANGE, key | values)
+    connection.execute(UPSERT_CHANGE, {**key, **values, "story_id": stored.story_id})
 
 
 def delete_tombstones(db_session: Session, received_before: datetime) -> None:

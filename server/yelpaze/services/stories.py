@@ -65,7 +65,8 @@ SELECT_VISIBLE_ARTICLES = (
 # Readers' statements are built once, because building one costs more than running it.
 SELECT_RESOLVED_ID = select(Story.resolved_id).where(Story.id == bindparam("story_id"))
 # Each statement resolves the id itself, or a concurrent merge could empty the article list.
-IS_RESOLVED_STORY = Story.id == SELECT_RESOLVED_ID.correlate(None).scalar_subquery()
+RESOLVED_ID = SELECT_RESOLVED_ID.correlate(None).scalar_subquery()
+IS_RESOLVED_STORY = Story.id == RESOLVED_ID
 SELECT_RESOLVED_CARD = SELECT_STORY_CARDS.where(IS_RESOLVED_STORY)
 SELECT_RESOLVED_ARTICLE_ROWS = (
     SELECT_ARTICLE_ROWS.join(Story, Story.id == Article.story_id)
@@ -98,7 +99,7 @@ def resolve_story_id(db_session: Session, story_id: UUID) -> UUID:
     """Return `story_id`, or the id of the story that it was merged into."""
     resolved_id = db_session.scalar(SELECT_RESOLVED_ID, {"story_id": story_id})
     if resolved_id is None:
-        raise _build_not_found_error(story_id)
+        raise build_story_not_found_error(story_id)
     return resolved_id
 
 
@@ -115,10 +116,10 @@ def get_story_detail(db_session: Session, story_id: UUID, now: datetime) -> Stor
     """Return the card of the resolved story, with its `articles`."""
     cards = load_story_cards(db_session, SELECT_RESOLVED_CARD, now, story_id=story_id)
     if not cards:
-        raise _build_not_found_error(story_id)
+        raise build_story_not_found_error(story_id)
     articles = load_rows(db_session, SELECT_RESOLVED_ARTICLE_ROWS, story_id=story_id)
     return {**cards[0], "articles": articles}
 
 
-def _build_not_found_error(story_id: UUID) -> YelpazeError:
+def build_story_not_found_error(story_id: UUID) -> YelpazeError:
     return YelpazeError(ErrorCode.NOT_FOUND, f"Story {story_id} does not exist")
