@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 from pydantic import SecretStr
 
-from tests.api_requests import create_client, get_error
+from tests.api_requests import DEFAULT_CATEGORIES, create_client, get_error
 from tests.factories import TOKEN_KEY, get_past_time
 from yelpaze.services.tokens import issue_editor_token, load_token_key
 
@@ -50,6 +50,14 @@ READER_ROUTES = [
     "PUT /profile",
     "PUT /saved/{story_id}",
 ]
+TIMESTAMP = "2026-03-01T10:00:00Z"
+# The input without which a write fails validation.
+REQUIRED_INPUT_BY_ROUTE = {
+    "DELETE /saved/{story_id}": {"query_string": {"changedAt": TIMESTAMP}},
+    "POST /views": {"json": {"id": uuid4(), "storyId": uuid4(), "viewedAt": TIMESTAMP}},
+    "PUT /profile": {"json": {"categories": DEFAULT_CATEGORIES}},
+    "PUT /saved/{story_id}": {"query_string": {"changedAt": TIMESTAMP}},
+}
 
 
 @pytest.fixture
@@ -71,9 +79,16 @@ def disabled_editor_client(db_session, editor_account, editor_client):
     return editor_client
 
 
+@pytest.fixture
+def deleted_reader_client(reader_client):
+    reader_client.delete("/profile")
+    return reader_client
+
+
 def request_route(client, route):
     method, path_template = route.split()
-    return client.open(re.sub(r"\{\w+\}", str(uuid4()), path_template), method=method)
+    path = re.sub(r"\{\w+\}", str(uuid4()), path_template)
+    return client.open(path, method=method, **REQUIRED_INPUT_BY_ROUTE.get(route, {}))
 
 
 def test_route_lists_cover_every_operation(app):
@@ -106,3 +121,28 @@ def test_editor_route_requires_active_editor(request, route, client_fixture, exp
 @pytest.mark.parametrize("route", READER_ROUTES)
 def test_reader_route_requires_token(client, route):
     assert get_error(request_route(client, route)) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize("route", READER_ROUTES)
+def test_reader_route_refuses_deleted_profile(deleted_reader_client, route):
+    assert get_error(request_route(deleted_reader_client, route)) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize("route", READER_ROUTES)
+def test_reader_route_refuses_disabled_editor(disabled_editor_client, route):
+    assert get_error(request_route(disabled_editor_client, route)) == (403, "forbidden")
+
+
+def test_refusal_of_deleted_profile_names_authentication_scheme(deleted_reader_client):
+    assert deleted_reader_client.get("/feed").www_authenticate.type == "bearer"
+
+
+def test_editor_token_without_account_is_unauthorized(db_session, editor_account, editor_client):
+    db_session.delete(editor_account)
+    db_session.commit()
+
+    assert get_error(editor_client.get("/editor/sources")) == (401, "unauthorized")
+
+
+def test_head_request_is_authenticated_as_read(reader_client):
+    assert reader_client.head("/feed").status_code == 200

@@ -6,7 +6,6 @@ from tests.api_requests import get_error, get_profile_id, post_view, put_profile
 from tests.concurrency import map_concurrently, run_during_transaction
 from tests.factories import create_story
 from tests.queries import find_tables_containing
-from yelpaze.models import Profile
 from yelpaze.services.profiles import delete_profile
 
 
@@ -114,10 +113,20 @@ def test_token_of_deleted_profile_is_unauthorized(reader_client):
     assert get_error(reader_client.get("/feed")) == (401, "unauthorized")
 
 
+def test_deleted_profile_cannot_take_device_id(reader_client, create_reader_client):
+    put_profile(reader_client, pushDeviceId="ios:a")
+    deleted_client = create_reader_client()
+    deleted_client.delete("/profile")
+
+    put_profile(deleted_client, pushDeviceId="ios:a")
+
+    assert get_device_id(reader_client) == "ios:a"
+
+
 @pytest.mark.parametrize("send_write", [save_story, post_view])
 def test_write_during_reset_is_unauthorized(db_session, reader_client, send_write):
     story = create_story(db_session)
-    delete_profile(db_session, db_session.get(Profile, UUID(get_profile_id(reader_client))))
+    delete_profile(db_session, UUID(get_profile_id(reader_client)))
 
     response = run_during_transaction(db_session, lambda: send_write(reader_client, story))
 

@@ -23,16 +23,21 @@ def get_api_context() -> ApiContext:
     return api_context
 
 
+def is_read_request() -> bool:
+    return request.method in ("GET", "HEAD")
+
+
 def get_db_session() -> Session:
     """Return the request's db_session. Whatever the view does not commit is rolled back.
 
-    A GET only reads, so it has no transaction. That saves two round trips, and keeps the prepared
+    A read request has no transaction. That saves two round trips, and keeps the prepared
     statements, which psycopg discards on a rollback.
     """
     if "db_session" not in g:
         context = get_api_context()
-        is_read = request.method == "GET"
-        session_factory = context.autocommit_session_factory if is_read else context.session_factory
+        session_factory = (
+            context.autocommit_session_factory if is_read_request() else context.session_factory
+        )
         g.db_session = session_factory()
     db_session: Session = g.db_session
     return db_session

@@ -85,7 +85,10 @@ def handle_framework_error(error: HTTPError) -> Response:
 
 
 def handle_refusal(error: YelpazeError) -> Response:
-    return _build_response(error.code, error.message, error.details)
+    response = _build_response(error.code, error.message, error.details)
+    if error.code is ErrorCode.UNAUTHORIZED:
+        response.headers["WWW-Authenticate"] = "Bearer"
+    return response
 
 
 def handle_rate_limit(error: RateLimitError) -> Response:

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from apiflask import APIBlueprint
 from pydantic import Field
 
-from yelpaze.api.auth import auth, get_current_profile
+from yelpaze.api.auth import auth, get_principal
 from yelpaze.api.context import get_db_session
 from yelpaze.api.schemas import ResponseSchema
 from yelpaze.api.story_schemas import Article
@@ -41,5 +41,5 @@ class Perspective(ResponseSchema):
 @blueprint.auth_required(auth)
 @blueprint.output(Perspective)
 def get_perspective() -> Perspective:
-    summary = summarize_reading(get_db_session(), get_current_profile().id, datetime.now(UTC))
+    summary = summarize_reading(get_db_session(), get_principal().profile_id, datetime.now(UTC))
     return Perspective.model_validate(summary)

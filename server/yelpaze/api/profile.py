@@ -15,10 +15,11 @@ from pydantic import (
     model_validator,
 )
 
-from yelpaze.api.auth import auth, get_current_profile
+from yelpaze.api.auth import auth, get_current_profile, get_principal
 from yelpaze.api.context import get_db_session
 from yelpaze.api.schemas import RequestSchema, ResponseSchema
 from yelpaze.domain.categories import MIN_INTEREST_COUNT, Category
+from yelpaze.errors import ErrorCode, YelpazeError
 from yelpaze.models import Role, ThemePreference
 from yelpaze.models.profile import DEFAULT_TIME_ZONE
 from yelpaze.services import profiles
@@ -102,7 +103,7 @@ def get_profile() -> Profile:
 def update_profile(body: ProfileSettings) -> Profile:
     db_session = get_db_session()
     values = profiles.ProfileValues(**body.model_dump())
-    profile = profiles.update_profile(db_session, get_current_profile().id, values)
+    profile = profiles.update_profile(db_session, get_principal().profile_id, values)
     db_session.commit()
     return Profile.model_validate(profile)
 
@@ -111,6 +112,9 @@ def update_profile(body: ProfileSettings) -> Profile:
 @blueprint.auth_required(auth)
 @blueprint.output({}, status_code=204)
 def delete_profile() -> None:
+    principal = get_principal()
+    if principal.role is Role.EDITOR:
+        raise YelpazeError(ErrorCode.FORBIDDEN, "An editor's profile cannot be deleted")
     db_session = get_db_session()
-    profiles.delete_profile(db_session, get_current_profile())
+    profiles.delete_profile(db_session, principal.profile_id)
     db_session.commit()

@@ -6,7 +6,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from pydantic import Field
 
-from yelpaze.api.auth import auth, get_current_profile
+from yelpaze.api.auth import auth, get_principal
 from yelpaze.api.context import get_db_session
 from yelpaze.api.schemas import ClientTime, QuerySchema, ResponseSchema
 from yelpaze.api.story_schemas import StoryCard
@@ -33,7 +33,7 @@ class SavedStoryList(ResponseSchema):
 @blueprint.output(SavedStoryList)
 def list_saved_stories() -> SavedStoryList:
     cards = saved_stories.list_saved_stories(
-        get_db_session(), get_current_profile().id, datetime.now(UTC)
+        get_db_session(), get_principal().profile_id, datetime.now(UTC)
     )
     return SavedStoryList(items=[{"story": card, "saved_at": card["saved_at"]} for card in cards])
 
@@ -59,7 +59,7 @@ def _commit_change(story_id: UUID, changed_at: datetime, *, is_saved: bool) -> N
     db_session = get_db_session()
     saved_stories.set_story_saved(
         db_session,
-        get_current_profile().id,
+        get_principal().profile_id,
         story_id,
         is_saved=is_saved,
         changed_at=changed_at,

@@ -3,7 +3,7 @@
 from apiflask import APIBlueprint
 from pydantic import Field
 
-from yelpaze.api.auth import auth, get_current_profile
+from yelpaze.api.auth import auth, get_principal
 from yelpaze.api.context import get_db_session
 from yelpaze.api.schemas import PlainText, QuerySchema, RequestSchema, ResponseSchema
 from yelpaze.api.story_schemas import StoryTag
@@ -50,7 +50,7 @@ def list_popular_tags() -> TagList:
 @blueprint.doc(responses=[409])
 def follow_tag(path: TagPath, **_raw_path: str) -> None:
     db_session = get_db_session()
-    profiles.follow_tag(db_session, get_current_profile().id, path.slug)
+    profiles.follow_tag(db_session, get_principal().profile_id, path.slug)
     db_session.commit()
 
 
@@ -60,5 +60,5 @@ def follow_tag(path: TagPath, **_raw_path: str) -> None:
 @blueprint.output({}, status_code=204)
 def unfollow_tag(path: TagPath, **_raw_path: str) -> None:
     db_session = get_db_session()
-    profiles.unfollow_tag(db_session, get_current_profile().id, path.slug)
+    profiles.unfollow_tag(db_session, get_principal().profile_id, path.slug)
     db_session.commit()

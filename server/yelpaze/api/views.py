@@ -6,7 +6,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from pydantic import Field
 
-from yelpaze.api.auth import auth, get_current_profile
+from yelpaze.api.auth import auth, get_principal
 from yelpaze.api.context import get_db_session
 from yelpaze.api.schemas import ClientTime, RequestSchema, ResponseSchema
 from yelpaze.api.story_schemas import StoryCard
@@ -39,7 +39,7 @@ class RecentStoryList(ResponseSchema):
 def record_view(body: ViewEvent) -> None:
     db_session = get_db_session()
     view = views.ViewValues(**body.model_dump())
-    views.record_view(db_session, get_current_profile().id, view, datetime.now(UTC))
+    views.record_view(db_session, get_principal().profile_id, view, datetime.now(UTC))
     db_session.commit()
 
 
@@ -47,7 +47,9 @@ def record_view(body: ViewEvent) -> None:
 @blueprint.auth_required(auth)
 @blueprint.output(RecentStoryList)
 def list_recent_stories() -> RecentStoryList:
-    cards = views.list_recent_stories(get_db_session(), get_current_profile().id, datetime.now(UTC))
+    cards = views.list_recent_stories(
+        get_db_session(), get_principal().profile_id, datetime.now(UTC)
+    )
     items = [{"story": card, "viewed_at": card["viewed_at"]} for card in cards]
     return RecentStoryList(items=items)
 
@@ -57,5 +59,5 @@ def list_recent_stories() -> RecentStoryList:
 @blueprint.output({}, status_code=204)
 def clear_recent_stories() -> None:
     db_session = get_db_session()
-    views.clear_recent_stories(db_session, get_current_profile().id)
+    views.clear_recent_stories(db_session, get_principal().profile_id)
     db_session.commit()

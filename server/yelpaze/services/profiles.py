@@ -3,9 +3,10 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import time
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
+from sqlalchemy import ColumnElement, Text, bindparam, delete, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from yelpaze.domain.categories import Category
@@ -13,18 +14,36 @@ from yelpaze.errors import ErrorCode, YelpazeError
 from yelpaze.models import Profile, Role, Tag, ThemePreference
 from yelpaze.models.profile import MAX_FOLLOWED_TAG_COUNT
 
-SELECT_PROFILE = select(Profile).where(Profile.id == bindparam("profile_id"))
-LOCK_PROFILE = SELECT_PROFILE.with_for_update().execution_options(populate_existing=True)
+Value = TypeVar("Value")
+
+IS_PROFILE = Profile.id == bindparam("profile_id")
+SELECT_PROFILE = select(Profile).where(IS_PROFILE)
+LOCK_PROFILE = select(Profile.tags).where(IS_PROFILE).with_for_update()
 UPDATE_PROFILE = (
     update(Profile)
-    .where(Profile.id == bindparam("profile_id"))
+    .where(IS_PROFILE)
     .returning(Profile)
     .execution_options(synchronize_session=False, populate_existing=True)
+)
+DELETE_PROFILE = (
+    delete(Profile).where(IS_PROFILE, Profile.role == Role.READER).returning(Profile.id)
+)
+SLUG = bindparam("tag_slug", type_=Text)
+APPEND_EXISTING_TAG = (
+    update(Profile)
+    .where(IS_PROFILE, exists().where(Tag.slug == SLUG))
+    .values(tags=func.array_append(Profile.tags, SLUG))
+)
+REMOVE_TAG = (
+    update(Profile)
+    .where(IS_PROFILE)
+    .values(tags=func.array_remove(Profile.tags, SLUG))
+    .returning(Profile.id)
 )
 # In id order, so that transactions that lock several profiles cannot deadlock.
 LOCK_PROFILES = select(Profile.id).order_by(Profile.id).with_for_update()
 IS_DEVICE_OWNER = Profile.push_device_id == bindparam("device_id")
-LOCK_OLD_AND_NEW_OWNER = LOCK_PROFILES.where(IS_DEVICE_OWNER | (Profile.id == bindparam("new_id")))
+LOCK_OLD_AND_NEW_OWNER = LOCK_PROFILES.where(IS_DEVICE_OWNER | IS_PROFILE)
 LOCK_DEVICE_ID = select(
     func.pg_advisory_xact_lock(func.hashtextextended(bindparam("device_id"), 0))
 )
@@ -49,9 +68,14 @@ def create_profile(db_session: Session, role: Role) -> Profile:
     return profile
 
 
-def lock_profile(db_session: Session, profile_id: UUID) -> Profile:
-    """Serialise one reader's writes, and keep the profile from being deleted under them."""
-    return _require_profile(db_session.scalar(LOCK_PROFILE, {"profile_id": profile_id}))
+def get_profile(db_session: Session, profile_id: UUID) -> Profile:
+    return _require_profile(db_session.scalar(SELECT_PROFILE, {"profile_id": profile_id}))
+
+
+def lock_profile(db_session: Session, profile_id: UUID) -> list[str]:
+    """Serialise one reader's writes, keep the profile from being deleted, and return its tags."""
+    parameters = {"profile_id": profile_id}
+    return _require_profile(db_session.connection().scalar(LOCK_PROFILE, parameters))
 
 
 def lock_profiles(db_session: Session, condition: ColumnElement[bool]) -> None:
@@ -65,29 +89,27 @@ def update_profile(db_session: Session, profile_id: UUID, values: ProfileValues)
     return _require_profile(db_session.scalar(UPDATE_PROFILE, parameters))
 
 
-def delete_profile(db_session: Session, profile: Profile) -> None:
+def delete_profile(db_session: Session, profile_id: UUID) -> None:
     """Delete a reader's profile and, by cascade, its saves and view events."""
-    if profile.role is Role.EDITOR:
-        raise YelpazeError(ErrorCode.FORBIDDEN, "An editor's profile cannot be deleted")
-    db_session.execute(delete(Profile).where(Profile.id == profile.id))
+    _require_profile(db_session.connection().scalar(DELETE_PROFILE, {"profile_id": profile_id}))
 
 
 def follow_tag(db_session: Session, profile_id: UUID, slug: str) -> None:
-    profile = lock_profile(db_session, profile_id)
-    if slug in profile.tags:
+    followed_slugs = lock_profile(db_session, profile_id)
+    if slug in followed_slugs:
         return
-    if db_session.get(Tag, slug) is None:
-        raise YelpazeError(ErrorCode.NOT_FOUND, f"Tag {slug} does not exist")
-    if len(profile.tags) >= MAX_FOLLOWED_TAG_COUNT:
+    if len(followed_slugs) >= MAX_FOLLOWED_TAG_COUNT:
         raise YelpazeError(
             ErrorCode.TAG_LIMIT_REACHED, f"A profile follows at most {MAX_FOLLOWED_TAG_COUNT} tags"
         )
-    profile.tags = [*profile.tags, slug]
+    parameters = {"profile_id": profile_id, "tag_slug": slug}
+    if db_session.connection().execute(APPEND_EXISTING_TAG, parameters).rowcount == 0:
+        raise YelpazeError(ErrorCode.NOT_FOUND, f"Tag {slug} does not exist")
 
 
 def unfollow_tag(db_session: Session, profile_id: UUID, slug: str) -> None:
-    profile = lock_profile(db_session, profile_id)
-    profile.tags = [followed_slug for followed_slug in profile.tags if followed_slug != slug]
+    parameters = {"profile_id": profile_id, "tag_slug": slug}
+    _require_profile(db_session.connection().scalar(REMOVE_TAG, parameters))
 
 
 def delete_device_ids(db_session: Session, device_ids: Collection[str]) -> None:
@@ -96,10 +118,11 @@ def delete_device_ids(db_session: Session, device_ids: Collection[str]) -> None:
     db_session.execute(update(Profile).where(is_owner).values(push_device_id=None))
 
 
-def _require_profile(profile: Profile | None) -> Profile:
-    if profile is None:
+def _require_profile(value: Value | None) -> Value:
+    """`value` comes from a statement on the profile's row, and is None if there was no row."""
+    if value is None:
         raise YelpazeError(ErrorCode.UNAUTHORIZED, "The token's profile was deleted")
-    return profile
+    return value
 
 
 def _release_device_id(db_session: Session, device_id: str, new_owner_id: UUID) -> None:
@@ -107,7 +130,9 @@ def _release_device_id(db_session: Session, device_id: str, new_owner_id: UUID) 
     connection = db_session.connection()
     parameters = {"device_id": device_id}
     connection.execute(LOCK_DEVICE_ID, parameters)
-    locked_ids = connection.scalars(LOCK_OLD_AND_NEW_OWNER, {**parameters, "new_id": new_owner_id})
+    locked_ids = connection.scalars(
+        LOCK_OLD_AND_NEW_OWNER, {**parameters, "profile_id": new_owner_id}
+    )
     if set(locked_ids) != {new_owner_id}:
         statement = update(Profile).where(IS_DEVICE_OWNER).values(push_device_id=None)
         connection.execute(statement, parameters)

@@ -1,5 +1,6 @@
 """Signed session tokens."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -8,11 +9,16 @@ from pydantic import SecretStr
 from sqlalchemy.orm import Session
 
 from yelpaze.errors import ErrorCode, YelpazeError
-from yelpaze.models import EditorAccount, Profile, Role
-from yelpaze.services.profiles import SELECT_PROFILE
+from yelpaze.models import EditorAccount, Role
 
 ALGORITHM = "HS256"
 EDITOR_TOKEN_LIFETIME = timedelta(hours=12)
+
+
+@dataclass(frozen=True)
+class Principal:
+    profile_id: UUID
+    role: Role
 
 
 def load_token_key(signing_key: SecretStr) -> jwt.Key:
@@ -34,16 +40,23 @@ def issue_editor_token(account: EditorAccount, token_key: jwt.Key, now: datetime
     return jwt.encode(claims, token_key)
 
 
-def authenticate_token(db_session: Session, token: str, token_key: jwt.Key) -> Profile | None:
-    """Return None if `token` is invalid, expired or revoked. A disabled editor is forbidden."""
+def authenticate_token(db_session: Session, token: str, token_key: jwt.Key) -> Principal | None:
+    """Return None if `token` is invalid, expired or revoked. A disabled editor is forbidden.
+
+    A reader's token needs no query, so its profile may have been deleted.
+    """
     try:
-        claims = jwt.decode(token, token_key, algorithms=[ALGORITHM], options={"require": ["sub"]})
+        claims = jwt.decode(
+            token, token_key, algorithms=[ALGORITHM], options={"require": ["sub", "role"]}
+        )
     except jwt.InvalidTokenError:
         return None
-    profile = db_session.scalar(SELECT_PROFILE, {"profile_id": UUID(claims["sub"])})
-    if profile is None or profile.role is Role.READER:
-        return profile
-    account = db_session.get_one(EditorAccount, profile.id)
+    principal = Principal(UUID(claims["sub"]), Role(claims["role"]))
+    if principal.role is Role.READER:
+        return principal
+    account = db_session.get(EditorAccount, principal.profile_id)
+    if account is None:
+        return None
     if not account.active:
         raise YelpazeError(ErrorCode.FORBIDDEN, "The editor account is disabled")
-    return profile if claims.get("passwordVersion") == account.password_version else None
+    return principal if claims.get("passwordVersion") == account.password_version else None

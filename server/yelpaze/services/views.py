@@ -12,10 +12,11 @@ from yelpaze.errors import ErrorCode, YelpazeError
 from yelpaze.models import Article, Story, ViewEvent
 from yelpaze.services.profiles import lock_profile
 from yelpaze.services.stories import (
+    RESOLVED_ID,
     SELECT_STORY_CARDS,
     StoryCardRow,
+    build_story_not_found_error,
     load_story_cards,
-    resolve_story_id,
 )
 
 RECENT_STORY_COUNT = 50
@@ -37,7 +38,9 @@ SELECT_RECENT_CARDS = (
     .join(RECENT_VIEWS, RECENT_VIEWS.c.resolved_id == Story.id)
     .order_by(RECENT_VIEWS.c.viewed_at.desc(), Story.id)
 )
+SELECT_VIEW_TARGET = select(RESOLVED_ID, exists().where(Article.id == bindparam("article_id")))
 INSERT_VIEW = insert(ViewEvent).on_conflict_do_nothing()
+DELETE_STORY_VIEWS = delete(ViewEvent).where(IS_OWN_STORY_VIEW)
 
 
 @dataclass(frozen=True)
@@ -51,14 +54,19 @@ class ViewValues:
 def record_view(db_session: Session, profile_id: UUID, view: ViewValues, now: datetime) -> None:
     """Store `view` once per id. A future `viewed_at` becomes `now`, so that retention ends it."""
     lock_profile(db_session, profile_id)
-    if view.article_id is not None:
-        _check_article_exists(db_session, view.article_id)
-    db_session.execute(
+    connection = db_session.connection()
+    ids = {"story_id": view.story_id, "article_id": view.article_id}
+    resolved_story_id, has_article = connection.execute(SELECT_VIEW_TARGET, ids).one()
+    if resolved_story_id is None:
+        raise build_story_not_found_error(view.story_id)
+    if view.article_id is not None and not has_article:
+        raise YelpazeError(ErrorCode.NOT_FOUND, f"Article {view.article_id} does not exist")
+    connection.execute(
         INSERT_VIEW,
         {
             "profile_id": profile_id,
             "id": view.id,
-            "story_id": resolve_story_id(db_session, view.story_id),
+            "story_id": resolved_story_id,
             "article_id": view.article_id,
             "viewed_at": min(view.viewed_at, now),
         },
@@ -72,9 +80,5 @@ def list_recent_stories(db_session: Session, profile_id: UUID, now: datetime) ->
 
 def clear_recent_stories(db_session: Session, profile_id: UUID) -> None:
     """Delete the story opens. The article opens stay for the perspective analysis."""
-    db_session.execute(delete(ViewEvent).where(IS_OWN_STORY_VIEW), {"profile_id": profile_id})
-
-
-def _check_article_exists(db_session: Session, article_id: UUID) -> None:
-    if not db_session.scalar(select(exists().where(Article.id == article_id))):
-        raise YelpazeError(ErrorCode.NOT_FOUND, f"Article {article_id} does not exist")
+    lock_profile(db_session, profile_id)
+    db_session.connection().execute(DELETE_STORY_VIEWS, {"profile_id": profile_id})
