@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import ARRAY, Integer, any_, bindparam, func, select, true
 from sqlalchemy.orm import Session
 
 from yelpaze.domain.categories import Category
@@ -59,7 +59,7 @@ NEWEST_UNREAD_ARTICLE = (
         Article.story_id == OPENED_STORIES.c.id,
         Article.id.not_in(select(ViewEvent.article_id).where(IS_OWN_VIEW, IS_ARTICLE_VIEW)),
         Source.active,
-        Source.leaning.in_(bindparam("leanings")),
+        Source.leaning == any_(bindparam("leanings", type_=ARRAY(Integer))),
     )
     .order_by(*NEWEST_FIRST)
     .limit(1)
@@ -99,7 +99,7 @@ class ReadingSummary:
 
 def summarize_reading(db_session: Session, profile_id: UUID, now: datetime) -> ReadingSummary:
     parameters = {"profile_id": profile_id, "period_start": now - ANALYSIS_PERIOD}
-    pairs = db_session.execute(SELECT_OPENED_PAIRS, parameters).all()
+    pairs = db_session.connection().execute(SELECT_OPENED_PAIRS, parameters).all()
     opens = [
         (leaning, category) for leaning, category, open_count in pairs for _ in range(open_count)
     ]
@@ -121,7 +121,7 @@ def summarize_reading(db_session: Session, profile_id: UUID, now: datetime) -> R
         suggestions=load_rows(
             db_session,
             SELECT_SUGGESTIONS,
-            leanings=LEANINGS_BY_BUCKET[least_read_bucket],
+            leanings=list(LEANINGS_BY_BUCKET[least_read_bucket]),
             **parameters,
         ),
     )

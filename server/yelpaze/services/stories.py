@@ -64,14 +64,17 @@ SELECT_VISIBLE_ARTICLES = (
 
 # Readers' statements are built once, because building one costs more than running it.
 SELECT_RESOLVED_ID = select(Story.resolved_id).where(Story.id == bindparam("story_id"))
-# Each statement resolves the id itself, or a concurrent merge could empty the article list.
 RESOLVED_ID = SELECT_RESOLVED_ID.correlate(None).scalar_subquery()
 IS_RESOLVED_STORY = Story.id == RESOLVED_ID
-SELECT_RESOLVED_CARD = SELECT_STORY_CARDS.where(IS_RESOLVED_STORY)
-SELECT_RESOLVED_ARTICLE_ROWS = (
-    SELECT_ARTICLE_ROWS.join(Story, Story.id == Article.story_id)
-    .where(IS_RESOLVED_STORY, IS_VISIBLE)
-    .order_by(*NEWEST_FIRST)
+STORY_ARTICLES = (
+    SELECT_ARTICLE_ROWS.where(Article.story_id == Story.id, IS_VISIBLE).correlate(Story).subquery()
+)
+ARTICLES_JSON = func.json_agg(STORY_ARTICLES.table_valued()).aggregate_order_by(
+    STORY_ARTICLES.c.published_at.desc(), STORY_ARTICLES.c.id
+)
+# One statement, so that the card's counts and the articles come from one snapshot.
+SELECT_STORY_DETAIL = SELECT_STORY_CARDS.where(IS_RESOLVED_STORY).add_columns(
+    select(func.coalesce(ARTICLES_JSON, func.json_build_array())).label("articles")
 )
 
 
@@ -114,11 +117,10 @@ def list_visible_articles(db_session: Session, story_id: UUID) -> Sequence[Artic
 
 def get_story_detail(db_session: Session, story_id: UUID, now: datetime) -> StoryCardRow:
     """Return the card of the resolved story, with its `articles`."""
-    cards = load_story_cards(db_session, SELECT_RESOLVED_CARD, now, story_id=story_id)
+    cards = load_story_cards(db_session, SELECT_STORY_DETAIL, now, story_id=story_id)
     if not cards:
         raise build_story_not_found_error(story_id)
-    articles = load_rows(db_session, SELECT_RESOLVED_ARTICLE_ROWS, story_id=story_id)
-    return {**cards[0], "articles": articles}
+    return cards[0]
 
 
 def build_story_not_found_error(story_id: UUID) -> YelpazeError:
