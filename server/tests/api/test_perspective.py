@@ -114,6 +114,17 @@ def test_suggestions_come_from_least_read_bucket_of_top_three_stories(db_session
     assert [article["source"]["leaning"] for article in suggestions] == [2, 2, 2]
 
 
+def test_merged_story_is_suggested_once_as_its_target(db_session, reader_client, editor_client):
+    story, target = (create_story(db_session, leanings=(-1, 0, 1)) for _ in range(2))
+    open_articles(reader_client, story, [-1] * 5)
+    open_articles(reader_client, target, [0] * 5)
+
+    merge_story(editor_client, story, target)
+
+    suggestions = get_analysis(reader_client)["suggestions"]
+    assert [article["storyId"] for article in suggestions] == format_ids(target)
+
+
 def test_read_article_is_not_suggested(db_session, reader_client):
     open_articles(reader_client, create_story(db_session, leanings=(-1, 0, 1)), [-1, 0] * 5 + [1])
 

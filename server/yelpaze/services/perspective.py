@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, any_, bindparam, func, select, true
-from sqlalchemy.orm import Session
+from sqlalchemy import ARRAY, Integer, any_, bindparam, case, func, select, true
+from sqlalchemy.orm import Session, aliased
 
 from yelpaze.domain.categories import Category
 from yelpaze.domain.leaning import (
@@ -40,18 +40,27 @@ SELECT_OPENED_PAIRS = (
     .group_by(Story.id, Source.id)
 )
 
-LATEST_OPENED_STORY_IDS = (
-    select(Story.resolved_id)
+MERGE_TARGET = aliased(Story)
+# Only a merged story needs a second lookup, which a join would make for every story.
+RESOLVED_FEED_RANK = case(
+    (Story.id == Story.resolved_id, Story.feed_rank),
+    else_=select(MERGE_TARGET.feed_rank)
+    .where(MERGE_TARGET.id == Story.resolved_id)
+    .scalar_subquery(),
+)
+LATEST_VIEWS = (
+    select(Story.resolved_id.label("id"), RESOLVED_FEED_RANK.label("feed_rank"))
     .join_from(ViewEvent, Story, Story.id == ViewEvent.story_id)
     .where(IS_OWN_VIEW, IS_IN_PERIOD)
     .order_by(ViewEvent.viewed_at.desc())
     .limit(SUGGESTION_VIEW_COUNT)
+    .subquery()
 )
 OPENED_STORIES = (
-    select(Story.id, Story.feed_rank)
-    .where(Story.id.in_(LATEST_OPENED_STORY_IDS))
+    select(LATEST_VIEWS)
+    .distinct()
     # Sorted here too, so that articles are read only until there are enough suggestions.
-    .order_by(Story.feed_rank.desc(), Story.id)
+    .order_by(LATEST_VIEWS.c.feed_rank.desc(), LATEST_VIEWS.c.id)
     .subquery()
 )
 NEWEST_UNREAD_ARTICLE = (
