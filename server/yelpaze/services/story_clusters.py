@@ -11,6 +11,9 @@ from yelpaze.domain.clusterer import CLUSTERING_WINDOW
 from yelpaze.domain.clusters import Cluster, ClusterArticle
 from yelpaze.models import Article, Source, Story, StoryStatus
 
+# Bounds the driver's copy of the rows, which the allocator would keep after a run.
+FETCH_BATCH_SIZE = 1_000
+
 # The columns are in the order of ClusterArticle's fields. The row order makes runs repeatable.
 SELECT_CLUSTER_ARTICLES = select(
     Article.id,
@@ -36,15 +39,19 @@ def build_window_condition(start: datetime, end: datetime) -> ColumnElement[bool
 
 
 def load_open_clusters(db_session: Session, start: datetime, end: datetime) -> list[Cluster]:
-    return load_clusters(db_session, build_window_condition(start, end))
+    return load_clusters(db_session, build_window_condition(start, end), FETCH_BATCH_SIZE)
 
 
-def load_clusters(db_session: Session, story_condition: ColumnElement[bool]) -> list[Cluster]:
+def load_clusters(
+    db_session: Session, story_condition: ColumnElement[bool], batch_size: int | None = None
+) -> list[Cluster]:
+    """A `batch_size` streams the rows through a cursor, which needs a transaction."""
     statement = (
         SELECT_CLUSTER_ARTICLES.add_columns(Story.id, Story.is_curated)
         .join_from(Article, Story)
         .join(Article.source)
         .where(story_condition, Source.active)
+        .execution_options(yield_per=batch_size)
     )
     articles_by_story: dict[tuple[UUID, bool], list[ClusterArticle]] = defaultdict(list)
     for *article_columns, story_id, is_curated in db_session.execute(statement):
