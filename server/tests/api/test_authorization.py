@@ -8,7 +8,7 @@ from pydantic import SecretStr
 
 from tests.api_requests import DEFAULT_CATEGORIES, create_client, get_error
 from tests.factories import TOKEN_KEY, get_past_time
-from yelpaze.services.tokens import issue_editor_token, load_token_key
+from yelpaze.services.tokens import issue_editor_token, issue_reader_token, load_token_key
 
 PUBLIC_ROUTES = [
     "GET /health",
@@ -118,6 +118,13 @@ def test_editor_route_requires_active_editor(request, route, client_fixture, exp
     assert get_error(response) == expected_error
 
 
+@pytest.mark.parametrize("route", [route for route in EDITOR_ROUTES if not route.startswith("GET")])
+def test_editor_write_refuses_reader_token_of_editor_profile(app, editor_account, route):
+    client = create_client(app, issue_reader_token(editor_account.profile_id, TOKEN_KEY))
+
+    assert get_error(request_route(client, route)) == (403, "forbidden")
+
+
 @pytest.mark.parametrize("route", READER_ROUTES)
 def test_reader_route_requires_token(client, route):
     assert get_error(request_route(client, route)) == (401, "unauthorized")
@@ -134,7 +141,7 @@ def test_reader_route_refuses_disabled_editor(disabled_editor_client, route):
 
 
 def test_refusal_of_deleted_profile_names_authentication_scheme(deleted_reader_client):
-    assert deleted_reader_client.get("/feed").www_authenticate.type == "bearer"
+    assert deleted_reader_client.delete("/profile").www_authenticate.type == "bearer"
 
 
 def test_editor_token_without_account_is_unauthorized(db_session, editor_account, editor_client):

@@ -5,7 +5,7 @@ from flask import g
 
 from yelpaze.api.context import get_api_context, get_db_session, is_read_request
 from yelpaze.models import Profile, Role
-from yelpaze.services.profiles import get_profile
+from yelpaze.services.profiles import find_profile
 from yelpaze.services.tokens import Principal, authenticate_token
 
 
@@ -15,8 +15,8 @@ def verify_token(token: str) -> Principal | None:
     principal = authenticate_token(db_session, token, get_api_context().token_key)
     if principal is None or not is_read_request():
         return principal
-    g.profile = get_profile(db_session, principal.profile_id)
-    return principal if g.profile.role is principal.role else None
+    g.profile = find_profile(db_session, principal.profile_id)
+    return principal if g.profile is not None and g.profile.role is principal.role else None
 
 
 auth = HTTPTokenAuth()

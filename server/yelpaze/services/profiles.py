@@ -18,16 +18,15 @@ Value = TypeVar("Value")
 
 IS_PROFILE = Profile.id == bindparam("profile_id")
 SELECT_PROFILE = select(Profile).where(IS_PROFILE)
-LOCK_PROFILE = select(Profile.tags).where(IS_PROFILE).with_for_update()
+LOCK_PROFILE = select(Profile.id).where(IS_PROFILE).with_for_update()
+LOCK_FOLLOWED_SLUGS = LOCK_PROFILE.with_only_columns(Profile.tags)
 UPDATE_PROFILE = (
     update(Profile)
     .where(IS_PROFILE)
     .returning(Profile)
     .execution_options(synchronize_session=False, populate_existing=True)
 )
-DELETE_PROFILE = (
-    delete(Profile).where(IS_PROFILE, Profile.role == Role.READER).returning(Profile.id)
-)
+DELETE_PROFILE = delete(Profile).where(IS_PROFILE).returning(Profile.id)
 SLUG = bindparam("tag_slug", type_=Text)
 APPEND_EXISTING_TAG = (
     update(Profile)
@@ -68,14 +67,13 @@ def create_profile(db_session: Session, role: Role) -> Profile:
     return profile
 
 
-def get_profile(db_session: Session, profile_id: UUID) -> Profile:
-    return _require_profile(db_session.scalar(SELECT_PROFILE, {"profile_id": profile_id}))
+def find_profile(db_session: Session, profile_id: UUID) -> Profile | None:
+    return db_session.scalar(SELECT_PROFILE, {"profile_id": profile_id})
 
 
-def lock_profile(db_session: Session, profile_id: UUID) -> list[str]:
-    """Serialise one reader's writes, keep the profile from being deleted, and return its tags."""
-    parameters = {"profile_id": profile_id}
-    return _require_profile(db_session.connection().scalar(LOCK_PROFILE, parameters))
+def lock_profile(db_session: Session, profile_id: UUID) -> None:
+    """Serialise one reader's writes, and keep the profile from being deleted under them."""
+    _require_profile(db_session.connection().scalar(LOCK_PROFILE, {"profile_id": profile_id}))
 
 
 def lock_profiles(db_session: Session, condition: ColumnElement[bool]) -> None:
@@ -95,15 +93,16 @@ def delete_profile(db_session: Session, profile_id: UUID) -> None:
 
 
 def follow_tag(db_session: Session, profile_id: UUID, slug: str) -> None:
-    followed_slugs = lock_profile(db_session, profile_id)
+    connection = db_session.connection()
+    parameters = {"profile_id": profile_id, "tag_slug": slug}
+    followed_slugs = _require_profile(connection.scalar(LOCK_FOLLOWED_SLUGS, parameters))
     if slug in followed_slugs:
         return
     if len(followed_slugs) >= MAX_FOLLOWED_TAG_COUNT:
         raise YelpazeError(
             ErrorCode.TAG_LIMIT_REACHED, f"A profile follows at most {MAX_FOLLOWED_TAG_COUNT} tags"
         )
-    parameters = {"profile_id": profile_id, "tag_slug": slug}
-    if db_session.connection().execute(APPEND_EXISTING_TAG, parameters).rowcount == 0:
+    if connection.execute(APPEND_EXISTING_TAG, parameters).rowcount == 0:
         raise YelpazeError(ErrorCode.NOT_FOUND, f"Tag {slug} does not exist")
 
 
