@@ -1,8 +1,11 @@
 import pytest
+from sqlalchemy import update
 
 from tests.api_requests import get_error, list_values, merge_story, put_profile
 from tests.concurrency import map_concurrently
 from tests.factories import create_story, create_tag
+from yelpaze.models import Profile
+from yelpaze.models.profile import MAX_FOLLOWED_TAG_COUNT
 
 
 def get_followed_slugs(client):
@@ -94,6 +97,14 @@ def test_unfollow_of_unfollowed_tag_succeeds(reader_client):
 
 
 def test_follow_of_unknown_tag_is_not_found(reader_client):
+    assert get_error(reader_client.post("/tags/van/follow")) == (404, "not_found")
+
+
+def test_follow_of_unknown_tag_at_limit_is_not_found(db_session, reader_client):
+    slugs = [f"tag-{index}" for index in range(MAX_FOLLOWED_TAG_COUNT)]
+    db_session.execute(update(Profile).values(tags=slugs))
+    db_session.commit()
+
     assert get_error(reader_client.post("/tags/van/follow")) == (404, "not_found")
 
 

@@ -19,7 +19,6 @@ Value = TypeVar("Value")
 IS_PROFILE = Profile.id == bindparam("profile_id")
 SELECT_PROFILE = select(Profile).where(IS_PROFILE)
 LOCK_PROFILE = select(Profile.id).where(IS_PROFILE).with_for_update()
-LOCK_FOLLOWED_SLUGS = LOCK_PROFILE.with_only_columns(Profile.tags)
 UPDATE_PROFILE = (
     update(Profile)
     .where(IS_PROFILE)
@@ -27,16 +26,17 @@ UPDATE_PROFILE = (
     .execution_options(synchronize_session=False, populate_existing=True)
 )
 DELETE_PROFILE = delete(Profile).where(IS_PROFILE).returning(Profile.id)
-SLUG = bindparam("tag_slug", type_=Text)
-APPEND_EXISTING_TAG = (
-    update(Profile)
-    .where(IS_PROFILE, exists().where(Tag.slug == SLUG))
-    .values(tags=func.array_append(Profile.tags, SLUG))
+TAG_SLUG = bindparam("tag_slug", type_=Text)
+LOCK_FOLLOW_STATE = LOCK_PROFILE.with_only_columns(
+    Profile.tags, exists().where(Tag.slug == TAG_SLUG)
+)
+APPEND_TAG = (
+    update(Profile).where(IS_PROFILE).values(tags=func.array_append(Profile.tags, TAG_SLUG))
 )
 REMOVE_TAG = (
     update(Profile)
     .where(IS_PROFILE)
-    .values(tags=func.array_remove(Profile.tags, SLUG))
+    .values(tags=func.array_remove(Profile.tags, TAG_SLUG))
     .returning(Profile.id)
 )
 # In id order, so that transactions that lock several profiles cannot deadlock.
@@ -95,15 +95,17 @@ def delete_profile(db_session: Session, profile_id: UUID) -> None:
 def follow_tag(db_session: Session, profile_id: UUID, slug: str) -> None:
     connection = db_session.connection()
     parameters = {"profile_id": profile_id, "tag_slug": slug}
-    followed_slugs = _require_profile(connection.scalar(LOCK_FOLLOWED_SLUGS, parameters))
+    follow_state = connection.execute(LOCK_FOLLOW_STATE, parameters).one_or_none()
+    followed_slugs, tag_exists = _require_profile(follow_state)
     if slug in followed_slugs:
         return
+    if not tag_exists:
+        raise YelpazeError(ErrorCode.NOT_FOUND, f"Tag {slug} does not exist")
     if len(followed_slugs) >= MAX_FOLLOWED_TAG_COUNT:
         raise YelpazeError(
             ErrorCode.TAG_LIMIT_REACHED, f"A profile follows at most {MAX_FOLLOWED_TAG_COUNT} tags"
         )
-    if connection.execute(APPEND_EXISTING_TAG, parameters).rowcount == 0:
-        raise YelpazeError(ErrorCode.NOT_FOUND, f"Tag {slug} does not exist")
+    connection.execute(APPEND_TAG, parameters)
 
 
 def unfollow_tag(db_session: Session, profile_id: UUID, slug: str) -> None:
