@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, func, select
+from sqlalchemy import ColumnCollection, ColumnElement, Executable, bindparam, func, select
 from sqlalchemy.orm import Session, contains_eager
 
 from yelpaze.domain.ranking import calculate_radar_score
@@ -50,9 +50,16 @@ SELECT_ARTICLE_ROWS = select(
     ).label("source"),
 ).join(Article.source)
 
+
+def _build_newest_first_order(
+    columns: type[Article] | ColumnCollection[str, Any],
+) -> list[ColumnElement[Any]]:
+    return [columns.published_at.desc(), columns.id.asc()]
+
+
 # A deactivated source leaves open stories; an archived story shows all that was published.
 IS_VISIBLE = Source.active | (Story.status == StoryStatus.ARCHIVED)
-NEWEST_FIRST = (Article.published_at.desc(), Article.id)
+NEWEST_FIRST = _build_newest_first_order(Article)
 SELECT_VISIBLE_ARTICLES = (
     select(Article)
     .join(Article.source)
@@ -70,7 +77,7 @@ STORY_ARTICLES = (
     SELECT_ARTICLE_ROWS.where(Article.story_id == Story.id, IS_VISIBLE).correlate(Story).subquery()
 )
 ARTICLES_JSON = func.json_agg(STORY_ARTICLES.table_valued()).aggregate_order_by(
-    STORY_ARTICLES.c.published_at.desc(), STORY_ARTICLES.c.id
+    *_build_newest_first_order(STORY_ARTICLES.c)
 )
 # One statement, so that the card's counts and the articles come from one snapshot.
 SELECT_STORY_DETAIL = SELECT_STORY_CARDS.where(IS_RESOLVED_STORY).add_columns(
