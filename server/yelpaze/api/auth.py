@@ -15,8 +15,11 @@ def verify_token(token: str) -> Principal | None:
     principal = authenticate_token(db_session, token, get_api_context().token_key)
     if principal is None or not is_read_request():
         return principal
-    g.profile = find_profile(db_session, principal.profile_id)
-    return principal if g.profile is not None and g.profile.role is principal.role else None
+    profile = find_profile(db_session, principal.profile_id)
+    if profile is None or profile.role is not principal.role:
+        return None
+    g.profile = profile
+    return principal
 
 
 auth = HTTPTokenAuth()
